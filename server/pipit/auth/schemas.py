@@ -1,0 +1,25 @@
+from pydantic import Field
+
+from pipit.schemas import ApiModel
+
+
+class CodeRequest(ApiModel):
+    phone_e164: str = Field(max_length=32, examples=["+12025550142"])
+
+
+class VerifyRequest(CodeRequest):
+    code: str = Field(pattern=r"^[0-9]{6}$")
+    public_identity_key: str = Field(
+        pattern=r"^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$",
+        description="A 32-byte X25519 public key in canonical base64",
+    )
+
+
+class TokenResponse(ApiModel):
+    token: str
+
+
+class VerifyResponse(TokenResponse):
+    user_id: str
+    display_name: str | None
+    avatar_ref: str | None

@@ -1,0 +1,140 @@
+"""The Socket.IO server: authenticates sockets, and validates and dispatches their events."""
+
+import logging
+from collections.abc import Awaitable, Callable
+from functools import partial
+from typing import Any
+
+import socketio
+from limits import RateLimitItemPerMinute
+from pydantic import TypeAdapter, ValidationError
+from starlette import status
+
+from pipit.auth.tokens import authenticate_token
+from pipit.database import SessionFactory
+from pipit.errors import DomainError
+from pipit.gateways.push import PushGateway
+from pipit.rate_limiter import RateLimiter
+from pipit.relay import schemas
+from pipit.relay.delivery import DeliveryService
+from pipit.relay.packet import MALFORMED_EVENT, CompactPacket
+from pipit.relay.routing import Connection, SocketRouter
+from pipit.relay.throttling import TokenBucket
+from pipit.relay.websocket import AUTHENTICATED_SCOPE_KEY, WebSocketGuard
+from pipit.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+PING_INTERVAL_SECONDS = 240
+# A pong waits behind the largest envelope, which takes about 140 s at 2.4 kbps.
+PING_TIMEOUT_SECONDS = 180
+CONNECT_LIMIT = RateLimitItemPerMinute(60)
+
+EventAction = Callable[..., Awaitable[list[str] | None]]
+
+
+class RelayServer:
+    def __init__(
+        self,
+        settings: Settings,
+        session_factory: SessionFactory,
+        rate_limiter: RateLimiter,
+        push_gateway: PushGateway | None,
+    ) -> None:
+        self._settings = settings
+        self._session_factory = session_factory
+        self._rate_limiter = rate_limiter
+        self._connections: dict[str, Connection] = {}
+        self._socket_server = socketio.AsyncServer(
+            async_mode="asgi",
+            serializer=CompactPacket,
+            transports=["websocket"],
+            # Concurrent handlers would reorder a socket's envelopes.
+            async_handlers=False,
+            ping_interval=PING_INTERVAL_SECONDS,
+            ping_timeout=PING_TIMEOUT_SECONDS,
+            max_http_buffer_size=schemas.MAX_FRAME_BYTES,
+            # React Native always sends an Origin. Sockets authenticate by token, not by cookie.
+            cors_allowed_origins=[],
+        )
+        self.router = SocketRouter(self._socket_server)
+        self._delivery = DeliveryService(settings, session_factory, self.router, push_gateway)
+        self.asgi_app = WebSocketGuard(
+            socketio.ASGIApp(self._socket_server), settings.relay_authentication_timeout_seconds
+        )
+        self._register_handlers()
+
+    def cancel_tasks(self) -> None:
+        self._delivery.cancel_tasks()
+
+    def _register_handlers(self) -> None:
+        self._socket_server.on("connect", self._handle_connect)
+        self._socket_server.on("disconnect", self._handle_disconnect)
+        self._socket_server.on(MALFORMED_EVENT, self._handle_malformed_packet)
+        delivery = self._delivery
+        self._register_event("msg:send", schemas.SEND_ARGUMENTS, delivery.forward_messages)
+        self._register_event("msg:read", schemas.SEND_ARGUMENTS, delivery.forward_reads)
+        self._register_event("msg:deliver", schemas.ENVELOPE_ARGUMENTS, delivery.forward_reply)
+        self._register_event("msg:pending", schemas.PENDING_ARGUMENTS, delivery.store_hints)
+        self._register_event("msg:request", schemas.REQUEST_ARGUMENTS, delivery.request_envelopes)
+        self._register_event("call:offer", schemas.ENVELOPE_ARGUMENTS, delivery.forward_offer)
+        for event in ("call:answer", "call:ice", "call:end"):
+            action = partial(delivery.forward_signal, event)
+            self._register_event(event, schemas.ENVELOPE_ARGUMENTS, action)
+
+    def _register_event(self, event: str, schema: TypeAdapter[Any], action: EventAction) -> None:
+        async def handle_event(socket_id: str, *raw_arguments: object) -> list[str] | None:
+            connection = self._connections[socket_id]
+            try:
+                arguments = schema.validate_python(raw_arguments)
+                entry_count = len(arguments[0]) if isinstance(arguments[0], list) else 1
+                await connection.event_bucket.consume_tokens(max(1, entry_count))
+                # The ack lists unknown recipient ids, and is empty when there are none.
+                return await action(connection.user_id, *arguments) or None
+            except ValidationError as error:
+                reason = f"Invalid {event}: {error.errors()[0]['msg']}"
+                await connection.close(status.WS_1008_POLICY_VIOLATION, reason)
+            except Exception:
+                logger.exception("The %s handler failed", event)
+                await connection.close(status.WS_1011_INTERNAL_ERROR, f"{event} failed")
+            return None
+
+        self._socket_server.on(event, handle_event)
+
+    async def _handle_connect(
+        self, socket_id: str, environ: dict[str, Any], auth: dict[str, object] | None
+    ) -> None:
+        try:
+            await self._accept_socket(socket_id, environ, str((auth or {}).get("token")))
+        except Exception as error:
+            await self._handle_disconnect(socket_id)
+            if isinstance(error, DomainError):
+                raise socketio.exceptions.ConnectionRefusedError(error.code) from None
+            logger.exception("The connect handler failed")
+            raise socketio.exceptions.ConnectionRefusedError("unavailable") from None
+
+    async def _accept_socket(self, socket_id: str, environ: dict[str, Any], token: str) -> None:
+        user_id = await self._authenticate_socket(token)
+        await self._rate_limiter.enforce_limit(CONNECT_LIMIT, "connect", user_id)
+        event_bucket = TokenBucket(self._settings.relay_events_per_second)
+        connection = Connection(socket_id, user_id, environ["asgi.send"], event_bucket)
+        self._connections[socket_id] = connection
+        await self.router.register_connection(connection)
+        # A sign-in between the first check and the registration found no socket to close.
+        await self._authenticate_socket(token)
+        # After the registration, so that a concurrent hint arrives as either a row or an event.
+        await self._delivery.announce_hints(user_id)
+        environ["asgi.scope"][AUTHENTICATED_SCOPE_KEY] = True
+
+    async def _authenticate_socket(self, token: str) -> str:
+        async with self._session_factory() as session:
+            return (await authenticate_token(session, token, self._settings.secret_key)).id
+
+    async def _handle_disconnect(self, socket_id: str, reason: str | None = None) -> None:
+        connection = self._connections.pop(socket_id, None)
+        if connection:
+            await self.router.unregister_connection(connection)
+
+    async def _handle_malformed_packet(self, socket_id: str) -> None:
+        connection = self._connections[socket_id]
+        await connection.close(status.WS_1008_POLICY_VIOLATION, "Malformed packet")

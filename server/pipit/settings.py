@@ -1,0 +1,26 @@
+"""Configuration, read from environment variables and validated at start-up."""
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    host: str = "127.0.0.1"
+    port: int = Field(default=8000, ge=0, le=65535)
+
+    code_requests_per_number_per_day: int = Field(default=10, gt=0)
+    code_requests_per_address_per_hour: int = Field(default=60, gt=0)
+    lookups_per_user_per_day: int = Field(default=50_000, gt=0)
+
+    relay_authentication_timeout_seconds: float = Field(default=60, gt=0)
+    relay_reply_timeout_seconds: float = Field(default=45, gt=0)
+    relay_events_per_second: float = Field(default=200, gt=0)
+    relay_request_interval_seconds: float = Field(default=1, gt=0)
+    relay_push_interval_seconds: float = Field(default=10, gt=0)

@@ -1,0 +1,28 @@
+from typing import Any
+
+import uvicorn
+from fastapi import FastAPI
+
+from pipit.relay.schemas import MAX_FRAME_BYTES
+from pipit.relay.websocket import BoundedWebSocketProtocol
+from pipit.settings import Settings
+
+
+def create_uvicorn_config(app: FastAPI, settings: Settings, **options: Any) -> uvicorn.Config:
+    return uvicorn.Config(
+        app,
+        host=settings.host,
+        port=settings.port,
+        ws=BoundedWebSocketProtocol,
+        ws_max_size=MAX_FRAME_BYTES,
+        # Engine.IO has its own heartbeat; uvicorn's would add 39 KB an hour.
+        ws_ping_interval=None,
+        ws_per_message_deflate=False,
+        server_header=False,
+        date_header=False,
+        # A new TLS connection costs more than most requests.
+        timeout_keep_alive=120,
+        # Lookup URLs hold number hashes.
+        access_log=False,
+        **options,
+    )

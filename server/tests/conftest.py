@@ -1,0 +1,99 @@
+import asyncio
+
+import httpx
+import pytest
+import uvicorn
+from sqlmodel import SQLModel
+
+from dev.database import create_temporary_database
+from dev.fakes import FakePushGateway, FakeSmsGateway
+from pipit.app import create_app
+from pipit.gateways import Gateways
+from pipit.settings import Settings
+from pipit.uvicorn_config import create_uvicorn_config
+from tests.accounts import ALICE_PHONE, BOB_PHONE, sign_in_account
+from tests.relay_socket import RelaySocket
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture
+def setting_overrides():
+    """Parametrise or redefine this fixture to change settings."""
+    return {}
+
+
+@pytest.fixture
+def settings(database_url, setting_overrides):
+    defaults = {"database_url": database_url, "secret_key": "test-secret-key-0123456789abcdefghij"}
+    return Settings(**defaults | {"port": 0} | setting_overrides)
+
+
+@pytest.fixture
+def gateways():
+    return Gateways(sms=FakeSmsGateway(), push=FakePushGateway())
+
+
+@pytest.fixture
+async def app(settings, gateways):
+    app = create_app(settings, gateways)
+    async with app.state.session_factory() as session:
+        for table in reversed(SQLModel.metadata.sorted_tables):
+            await session.exec(table.delete())
+        await session.commit()
+    return app
+
+
+@pytest.fixture
+async def server_port(app, settings):
+    server = uvicorn.Server(create_uvicorn_config(app, settings, log_config=None))
+    task = asyncio.create_task(server.serve())
+    while not server.started and not task.done():  # noqa: ASYNC110 (uvicorn offers no event)
+        await asyncio.sleep(0.005)
+    yield server.servers[0].sockets[0].getsockname()[1]
+    server.should_exit = True
+    await task
+
+
+@pytest.fixture
+async def client(server_port):
+    base_url = f"http://127.0.0.1:{server_port}"
+    async with httpx.AsyncClient(base_url=base_url, timeout=30) as client:
+        yield client
+
+
+@pytest.fixture
+async def session(app, server_port):
+    async with app.state.session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+async def alice(client, gateways):
+    return await sign_in_account(client, gateways.sms, ALICE_PHONE)
+
+
+@pytest.fixture
+async def bob(client, gateways):
+    return await sign_in_account(client, gateways.sms, BOB_PHONE)
+
+
+@pytest.fixture
+async def open_socket(server_port):
+    """Return a function that opens a relay socket, authenticated if it is given an account."""
+    sockets = []
+
+    async def open_relay_socket(account=None):
+        socket = await RelaySocket.open(server_port)
+        sockets.append(socket)
+        if account:
+            assert await socket.authenticate(account.token) is None
+        return socket
+
+    yield open_relay_socket
+    for socket in sockets:
+        socket.websocket.transport.abort()
