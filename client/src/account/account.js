@@ -1,0 +1,161 @@
+import { base64 } from '@scure/base';
+import EventEmitter from 'eventemitter3';
+
+import { startContext, stopContext } from './context';
+import {
+  deleteCredentials,
+  loadAuthorization,
+  loadKeyPair,
+  saveAuthorization,
+  saveKeyPair,
+} from './credentials';
+import { renewToken, requestCode, revokeToken, verifyCode } from '../api/auth';
+import { DAY_MS, SECOND_MS } from '../constants/time';
+import { generateKeyPair } from '../crypto/keys';
+import { openDatabase } from '../db/database';
+import { getIdentity, insertIdentity } from '../db/identity';
+
+const TOKEN_RENEWAL_AGE_MS = 30 * DAY_MS;
+const SIGN_OUT_TIMEOUT_MS = 15 * SECOND_MS;
+
+/**
+ * Owns this phone's identity, token and database, which are created and erased together.
+ * Emits 'change' when `context` starts or stops, and 'erased' once the user's data is deleted.
+ */
+export class Account extends EventEmitter {
+  /** `{ userId, phoneE164, keyPair }`. It outlives a refused token, and so does the history. */
+  identity = null;
+  /** The running services, or null while signed out. */
+  context = null;
+
+  #adapters;
+  #getSettings;
+  #http;
+  #database = null;
+  #authorization = {};
+
+  constructor({ adapters, getSettings }) {
+    super();
+    this.#adapters = adapters;
+    this.#getSettings = getSettings;
+    this.#http = adapters.createHttpClient({
+      apiUrl: adapters.apiUrl,
+      getToken: () => this.#authorization.token,
+    });
+  }
+
+  /** Why the server signed this phone out: 'token_revoked', 'token_invalid' or null. */
+  get refusalCode() {
+    return this.#authorization.refusalCode ?? null;
+  }
+
+  async open() {
+    const { secureStore } = this.#adapters;
+    this.#database = await openDatabase(await this.#adapters.database.openDriver());
+    // The iOS keychain survives an uninstall, so only the database shows that an identity exists.
+    const owner = await getIdentity(this.#database);
+    if (!owner) return;
+    const keyPair = await loadKeyPair(secureStore);
+    if (!keyPair) {
+      // A sign-out was interrupted after it deleted the credentials.
+      await this.#eraseData();
+      return;
+    }
+    this.identity = { ...owner, keyPair };
+    this.#authorization = await loadAuthorization(secureStore);
+    if (this.#authorization.token) this.#startContext();
+  }
+
+  async close() {
+    this.#stopContext();
+    await this.#database?.close();
+  }
+
+  requestCode(phoneE164) {
+    return requestCode(this.#http, { phoneE164 });
+  }
+
+  /**
+   * Signs in. The same number keeps its identity and history, and another number erases them.
+   * Before `context` starts, emits 'signedIn' with `{ displayName, avatarRef, isNewPhone }`.
+   */
+  async signIn(phoneE164, code) {
+    const isSameNumber = this.identity?.phoneE164 === phoneE164;
+    const keyPair = isSameNumber ? this.identity.keyPair : generateKeyPair();
+    const body = { phoneE164, code, publicIdentityKey: base64.encode(keyPair.publicKey) };
+    const { userId, token, displayName, avatarRef } = await verifyCode(this.#http, body);
+    const isNewIdentity = this.identity?.userId !== userId;
+    if (isNewIdentity) await this.#replaceIdentity({ userId, phoneE164, keyPair });
+    await this.#saveToken(token);
+    const isNewPhone = isNewIdentity && displayName !== null;
+    this.emit('signedIn', { displayName, avatarRef, isNewPhone });
+    this.#startContext();
+  }
+
+  /** Erases the user's data, also when the server cannot be reached to revoke the token. */
+  async signOut() {
+    this.context.connection.removeAllListeners('unauthorized');
+    await this.context.tasks.run(() => revokeToken(this.#http, SIGN_OUT_TIMEOUT_MS));
+    this.#stopContext();
+    await this.#eraseData();
+  }
+
+  #startContext() {
+    this.context = startContext({
+      adapters: this.#adapters,
+      database: this.#database,
+      http: this.#http,
+      identity: this.identity,
+      getToken: () => this.#authorization.token,
+      getSettings: this.#getSettings,
+    });
+    const { connection, tasks } = this.context;
+    connection.on('connect', () => tasks.run(() => this.#renewOldToken()));
+    connection.on('unauthorized', (code) => tasks.run(() => this.#handleRefusedToken(code)));
+    this.emit('change');
+  }
+
+  #stopContext() {
+    if (!this.context) return;
+    stopContext(this.context);
+    this.context = null;
+    this.emit('change');
+  }
+
+  async #handleRefusedToken(refusalCode) {
+    this.#authorization = { refusalCode };
+    this.#stopContext();
+    await saveAuthorization(this.#adapters.secureStore, this.#authorization);
+  }
+
+  async #renewOldToken() {
+    const authorization = this.#authorization;
+    const ageMs = Math.abs(this.#adapters.clock.now() - authorization.issuedAt);
+    if (ageMs < TOKEN_RENEWAL_AGE_MS) return;
+    const { token } = await renewToken(this.#http);
+    if (this.#authorization === authorization) await this.#saveToken(token);
+  }
+
+  async #saveToken(token) {
+    this.#authorization = { token, issuedAt: this.#adapters.clock.now() };
+    await saveAuthorization(this.#adapters.secureStore, this.#authorization);
+  }
+
+  async #replaceIdentity(identity) {
+    if (this.identity) await this.#eraseData();
+    await saveKeyPair(this.#adapters.secureStore, identity.keyPair);
+    await insertIdentity(this.#database, identity);
+    this.identity = identity;
+  }
+
+  async #eraseData() {
+    const { database, secureStore } = this.#adapters;
+    this.identity = null;
+    this.#authorization = {};
+    await deleteCredentials(secureStore);
+    await this.#database.close();
+    await database.deleteDatabase();
+    this.#database = await openDatabase(await database.openDriver());
+    this.emit('erased');
+  }
+}

@@ -1,0 +1,31 @@
+import { updateVisibility } from '../messaging/read-positions';
+
+/**
+ * Keeps the relay connection in step with the phone's network and the app's foreground state.
+ * Adds `network` to `context`: `{ isConnected, type, isExpensive }`.
+ */
+export function attachConnectivity(context) {
+  const { adapters, connection, events } = context;
+  context.network = { isConnected: false, type: 'unknown', isExpensive: true };
+
+  const unsubscribeFromNetwork = adapters.network.subscribe((network) => {
+    const hasTypeChanged = network.type !== context.network.type;
+    context.network = network;
+    // A socket stays bound to the interface that it was opened on.
+    if (hasTypeChanged || !network.isConnected) connection.disconnect();
+    if (network.isConnected) connection.connect();
+    events.emit('networkChanged', network);
+  });
+
+  const unsubscribeFromAppState = adapters.appState.subscribe((isForeground) => {
+    updateVisibility(context, { isForeground });
+    if (isForeground && context.network.isConnected) connection.connect();
+    events.emit('foregroundChanged', isForeground);
+  });
+
+  events.on('stop', () => {
+    unsubscribeFromNetwork();
+    unsubscribeFromAppState();
+    connection.disconnect();
+  });
+}

@@ -1,0 +1,40 @@
+import EventEmitter from 'eventemitter3';
+
+import { Directory } from '../contacts/directory';
+import { attachMessaging } from '../messaging';
+import { attachConnectivity } from './connectivity';
+import { TaskRunner } from './task-runner';
+import { RelayConnection } from '../sockets/relay-connection';
+
+/**
+ * Starts the services of a signed-in user and returns the `context` that holds them. Feature
+ * modules take it as their first parameter, and release their resources on its 'stop' event.
+ *
+ * `events` also emits 'messageReceived' (message), 'keyChanged', 'sessionEstablished' and
+ * 'accountDeleted' (peerId), 'networkChanged' (network) and 'foregroundChanged' (isForeground).
+ */
+export function startContext({ adapters, database, http, identity, getToken, getSettings }) {
+  const { apiUrl, clock } = adapters;
+  const openSocket = () => adapters.openRelaySocket({ apiUrl, token: getToken() });
+  const context = {
+    adapters,
+    clock,
+    database,
+    http,
+    identity,
+    getSettings,
+    connection: new RelayConnection({ openSocket, clock }),
+    events: new EventEmitter(),
+    tasks: new TaskRunner(adapters.reportError),
+  };
+  context.directory = new Directory(context);
+  attachMessaging(context);
+  // Last, so that every service is subscribed before the socket opens.
+  attachConnectivity(context);
+  return context;
+}
+
+export function stopContext(context) {
+  context.events.emit('stop');
+  context.tasks.stop();
+}

@@ -1,0 +1,29 @@
+import { base64 } from '@scure/base';
+
+import { restoreKeyPair } from '../crypto/keys';
+
+const SECRET_KEY_ENTRY = 'identitySecretKey';
+const AUTHORIZATION_ENTRY = 'authorization';
+
+export async function loadKeyPair(secureStore) {
+  const secretKey = await secureStore.getItem(SECRET_KEY_ENTRY);
+  return secretKey && restoreKeyPair(base64.decode(secretKey));
+}
+
+export function saveKeyPair(secureStore, keyPair) {
+  return secureStore.setItem(SECRET_KEY_ENTRY, base64.encode(keyPair.secretKey));
+}
+
+/** Returns `{ token, issuedAt }`, `{ refusalCode }` after the server refused the token, or `{}`. */
+export async function loadAuthorization(secureStore) {
+  return JSON.parse((await secureStore.getItem(AUTHORIZATION_ENTRY)) ?? '{}');
+}
+
+export function saveAuthorization(secureStore, authorization) {
+  return secureStore.setItem(AUTHORIZATION_ENTRY, JSON.stringify(authorization));
+}
+
+export async function deleteCredentials(secureStore) {
+  await secureStore.removeItem(AUTHORIZATION_ENTRY);
+  await secureStore.removeItem(SECRET_KEY_ENTRY);
+}

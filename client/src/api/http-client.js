@@ -1,0 +1,46 @@
+import { create as createAxios, isAxiosError, isCancel } from 'axios';
+
+import { MINUTE_MS } from '../constants/time';
+
+// A TLS handshake alone takes about 15 s at 2.4 kbps.
+const REQUEST_TIMEOUT_MS = MINUTE_MS;
+
+/** A failed request. `code` is the server's error code, or 'network' if there was no response. */
+export class ApiError extends Error {
+  name = 'ApiError';
+
+  constructor({ code, status, retryAfterSeconds }) {
+    super(`The request failed with code ${code} and status ${status}`);
+    this.code = code;
+    this.status = status;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+function convertToApiError({ response }) {
+  if (!response) return new ApiError({ code: 'network' });
+  return new ApiError({
+    code: response.data?.code ?? 'http_error',
+    status: response.status,
+    retryAfterSeconds: Number(response.headers['retry-after']) || undefined,
+  });
+}
+
+/** Returns the axios instance that the API modules take as `http`. */
+export function createHttpClient({ apiUrl, getToken, ...axiosOptions }) {
+  const http = createAxios({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: { Accept: '*/*' },
+    ...axiosOptions,
+  });
+  http.interceptors.request.use((config) => {
+    const token = getToken();
+    if (token) config.headers.Authorization = `Bearer ${token}`;
+    return config;
+  });
+  http.interceptors.response.use(null, (error) => {
+    throw isAxiosError(error) && !isCancel(error) ? convertToApiError(error) : error;
+  });
+  return http;
+}

@@ -1,0 +1,10 @@
+export const DEFAULT_SETTINGS = {
+  dataSaver: true,
+  autoDownloadCellular: true,
+  autoDownloadWifi: true,
+  // null allows any size.
+  autoDownloadCellularMaxBytes: 100_000,
+  autoDownloadWifiMaxBytes: 1_000_000,
+  // null until the user has chosen.
+  treatWifiAsMetered: null,
+};

@@ -1,0 +1,89 @@
+import { downloadAvatar, fetchProfiles, lookUpUsers, MAX_KEYS_PER_REQUEST } from '../api/users';
+import { DAY_MS } from '../constants/time';
+import { getAvatarImage, saveAvatarImage } from '../db/avatars';
+import { getContact, listContacts, saveContactProfile } from '../db/contacts';
+import { savePhoneLookups } from '../db/phone-lookups';
+import { applyKeyChange } from '../messaging/key-change';
+import { splitIntoBatches } from '../utils/arrays';
+import { KeyedQueue } from '../utils/keyed-queue';
+
+// A request costs as much as several texts, so names and avatars are refreshed sparingly.
+const MAX_PROFILE_AGE_MS = 7 * DAY_MS;
+
+/** Fetches other users' profiles, identity keys and avatars into the database. */
+export class Directory {
+  #context;
+  #profileRequests = new Map();
+  #avatarQueue = new KeyedQueue();
+
+  constructor(context) {
+    this.#context = context;
+  }
+
+  /** Fetches the profiles of `userIds`, sharing any request that is already in flight. */
+  async refreshProfiles(userIds) {
+    const newIds = userIds.filter((userId) => !this.#profileRequests.has(userId));
+    for (const batch of splitIntoBatches(newIds, MAX_KEYS_PER_REQUEST)) {
+      const request = fetchProfiles(this.#context.http, batch)
+        .then((profiles) => this.#saveProfiles(profiles))
+        .finally(() => batch.forEach((userId) => this.#profileRequests.delete(userId)));
+      for (const userId of batch) this.#profileRequests.set(userId, request);
+    }
+    await Promise.all(userIds.map((userId) => this.#profileRequests.get(userId)));
+  }
+
+  async refreshStaleProfile(userId) {
+    const { database, clock } = this.#context;
+    const contact = await getContact(database, userId);
+    if (contact && Math.abs(clock.now() - contact.fetchedAt) > MAX_PROFILE_AGE_MS) {
+      await this.refreshProfiles([userId]);
+    }
+  }
+
+  /** Returns the profiles registered under `phoneNumbers`. Each batch is saved as it arrives. */
+  async lookUpNumbers(phoneNumbers) {
+    const { database, http, clock } = this.#context;
+    const foundProfiles = [];
+    for (const batch of splitIntoBatches(phoneNumbers, MAX_KEYS_PER_REQUEST)) {
+      const profiles = await lookUpUsers(http, batch);
+      await this.#saveProfiles(profiles);
+      await savePhoneLookups(database, batch, clock.now());
+      foundProfiles.push(...profiles);
+    }
+    return foundProfiles;
+  }
+
+  /** Returns the id of the user of `phoneE164`, if any. Offline, it finds stored contacts. */
+  async findUserId(phoneE164) {
+    const { connection, database } = this.#context;
+    const contact = (await listContacts(database)).find((row) => row.phoneE164 === phoneE164);
+    if (contact && !connection.isConnected) return contact.userId;
+    const [profile] = await this.lookUpNumbers([phoneE164]);
+    return profile?.id;
+  }
+
+  /** Returns the WebP bytes of an avatar, downloading each `avatarRef` once. */
+  loadAvatar(userId, avatarRef) {
+    const { database, http } = this.#context;
+    return this.#avatarQueue.runTask(userId, async () => {
+      const storedImage = await getAvatarImage(database, userId, avatarRef);
+      if (storedImage) return storedImage;
+      const image = await downloadAvatar(http, userId);
+      await saveAvatarImage(database, userId, avatarRef, image);
+      return image;
+    });
+  }
+
+  #saveProfiles(profiles) {
+    const { database, clock, identity } = this.#context;
+    return database.runInTransaction(async (tx) => {
+      for (const profile of profiles.filter(({ id }) => id !== identity.userId)) {
+        const contact = await getContact(tx, profile.id);
+        await saveContactProfile(tx, profile, clock.now());
+        if (contact && contact.publicIdentityKey !== profile.publicIdentityKey) {
+          await applyKeyChange(this.#context, tx, contact);
+        }
+      }
+    });
+  }
+}

@@ -1,0 +1,26 @@
+export async function getSession(db, { peerId, direction, channel }) {
+  const row = await db.getFirst(
+    'SELECT * FROM sessions WHERE peerId = ? AND direction = ? AND channel = ?',
+    [peerId, direction, channel],
+  );
+  if (!row) return null;
+  return {
+    sendChain: { key: row.sendKey, counter: row.sendCounter },
+    receiveChain: { key: row.receiveKey, counter: row.receiveCounter },
+    createdAt: row.createdAt,
+  };
+}
+
+export function saveSession(db, { peerId, direction, channel }, session) {
+  const { sendChain: send, receiveChain: receive, createdAt } = session;
+  return db.run(
+    `INSERT OR REPLACE INTO sessions
+       (peerId, direction, channel, sendKey, sendCounter, receiveKey, receiveCounter, createdAt)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [peerId, direction, channel, send.key, send.counter, receive.key, receive.counter, createdAt],
+  );
+}
+
+export function deleteSessions(db, peerId) {
+  return db.run('DELETE FROM sessions WHERE peerId = ?', [peerId]);
+}

@@ -1,0 +1,70 @@
+import { getAudience } from './addressing';
+import { ItemKind } from './constants';
+import { refreshMessageStatus } from './delivery-status';
+import { appendMessage } from './history';
+import { encodeMessageFields } from './message-codec';
+import { generateMessageId } from './message-id';
+import { MESSAGE_TEXT_LIMIT } from '../constants/limits';
+import { listMessageDeliveries, saveQueuedDelivery } from '../db/deliveries';
+import { getMessage } from '../db/messages';
+import { isWithinLimit } from '../utils/text';
+
+/** Returns `text` as it is stored and sent. SQLite's drivers truncate a string at U+0000. */
+export function normalizeMessageText(text) {
+  return text.toWellFormed().replaceAll('\0', '').trim();
+}
+
+/** Stores `{ conversationId, kind, body?, details? }` as a queued message, without sending it. */
+export function saveOutgoingMessage({ identity, clock }, tx, content) {
+  const message = {
+    ...content,
+    ...generateMessageId(),
+    senderId: identity.userId,
+    status: 'queued',
+  };
+  return appendMessage(tx, message, clock.now());
+}
+
+/** Queues one copy of the stored `message` for each peer of `audience`. */
+export async function enqueueMessage({ outbox }, tx, message, audience) {
+  const { id: messageId, conversationId } = message;
+  const item = {
+    kind: ItemKind.MESSAGE,
+    scope: audience.scope,
+    fields: encodeMessageFields(message),
+    createdAt: message.sentAt,
+    conversationId,
+    messageId,
+  };
+  for (const peerId of audience.peerIds) {
+    const sequence = await outbox.enqueueItem(tx, peerId, item);
+    await saveQueuedDelivery(tx, { messageId, peerId, conversationId, sequence });
+  }
+  await refreshMessageStatus(tx, messageId);
+}
+
+/** Commits and returns the message. Delivery continues in the background, also across restarts. */
+export async function sendText(context, conversationId, text) {
+  const body = normalizeMessageText(text);
+  if (body === '' || !isWithinLimit(body, MESSAGE_TEXT_LIMIT)) {
+    throw new RangeError(`text must have 1 to ${MESSAGE_TEXT_LIMIT.maxLength} characters`);
+  }
+  return context.database.runInTransaction(async (tx) => {
+    const audience = await getAudience(context, tx, conversationId);
+    const message = await saveOutgoingMessage(context, tx, { conversationId, kind: 'text', body });
+    await enqueueMessage(context, tx, message, audience);
+    return message;
+  });
+}
+
+/** Queues the failed copies of a message again. */
+export function retryMessage(context, messageId) {
+  return context.database.runInTransaction(async (tx) => {
+    const message = await getMessage(tx, messageId);
+    const audience = await getAudience(context, tx, message.conversationId);
+    const peerIds = (await listMessageDeliveries(tx, messageId))
+      .filter(({ status, peerId }) => status === 'failed' && audience.peerIds.includes(peerId))
+      .map((delivery) => delivery.peerId);
+    await enqueueMessage(context, tx, message, { ...audience, peerIds });
+  });
+}

@@ -1,0 +1,117 @@
+import EventEmitter from 'eventemitter3';
+
+import { MINUTE_MS } from '../constants/time';
+import { getBackoffMs } from '../utils/backoff';
+
+const CONNECT_TIMEOUT_MS = MINUTE_MS;
+// The backoff restarts only after this long, so a socket that keeps closing cannot drain data.
+const STABLE_CONNECTION_MS = MINUTE_MS / 2;
+const TOKEN_REFUSALS = ['token_invalid', 'token_revoked'];
+
+/**
+ * The one owner of the relay socket. Each attempt uses a new socket, so nothing emitted for one
+ * connection is buffered into the next.
+ *
+ * Emits each relay event by its name, 'connect', 'disconnect', 'unauthorized' with the refusal
+ * code, and 'status' with 'offline', 'connecting' or 'connected'.
+ */
+export class RelayConnection extends EventEmitter {
+  status = 'offline';
+  #openSocket;
+  #clock;
+  #socket = null;
+  #timer = null;
+  #failureCount = 0;
+  #isEnabled = false;
+
+  constructor({ openSocket, clock }) {
+    super();
+    this.#openSocket = openSocket;
+    this.#clock = clock;
+  }
+
+  get isConnected() {
+    return this.status === 'connected';
+  }
+
+  /** Connects now unless a socket exists, and keeps reconnecting until disconnect(). */
+  connect() {
+    this.#isEnabled = true;
+    if (this.#socket) return;
+    this.#failureCount = 0;
+    this.#startAttempt();
+  }
+
+  disconnect() {
+    this.#isEnabled = false;
+    this.#closeSocket();
+  }
+
+  /** Replaces a socket that may be half-open. */
+  reconnect() {
+    this.#closeSocket();
+    if (this.#isEnabled) this.#startAttempt();
+  }
+
+  /** Emits to the relay, or does nothing while disconnected. A final function receives the ack. */
+  sendEvent(event, ...args) {
+    if (this.isConnected) this.#socket.emit(event, ...args);
+  }
+
+  #startAttempt() {
+    const socket = this.#openSocket();
+    this.#socket = socket;
+    // Retries stay 'offline', so that the banner does not flicker.
+    if (this.#failureCount === 0) this.#setStatus('connecting');
+    this.#setTimer(() => this.#retryAfterBackoff(), CONNECT_TIMEOUT_MS);
+    socket.onAny((event, ...args) => this.emit(event, ...args));
+    socket.on('connect', () => this.#handleConnect());
+    socket.on('disconnect', () => this.#retryAfterBackoff());
+    socket.on('connect_error', (error) => this.#handleConnectError(error));
+  }
+
+  #handleConnect() {
+    this.#setTimer(() => (this.#failureCount = 0), STABLE_CONNECTION_MS);
+    this.#setStatus('connected');
+    this.emit('connect');
+  }
+
+  #handleConnectError(error) {
+    if (TOKEN_REFUSALS.includes(error.message)) {
+      this.disconnect();
+      this.emit('unauthorized', error.message);
+    } else {
+      this.#retryAfterBackoff();
+    }
+  }
+
+  #retryAfterBackoff() {
+    this.#closeSocket();
+    this.#failureCount += 1;
+    // The jitter spreads out the phones that a server restart disconnected together.
+    const delayMs = getBackoffMs(this.#failureCount) * (0.5 + Math.random() / 2);
+    this.#setTimer(() => this.#startAttempt(), delayMs);
+  }
+
+  #closeSocket() {
+    const wasConnected = this.isConnected;
+    this.#clock.clearTimeout(this.#timer);
+    this.#socket?.offAny();
+    this.#socket?.removeAllListeners();
+    this.#socket?.disconnect();
+    this.#socket = null;
+    this.#setStatus('offline');
+    if (wasConnected) this.emit('disconnect');
+  }
+
+  #setTimer(callback, delayMs) {
+    this.#clock.clearTimeout(this.#timer);
+    this.#timer = this.#clock.setTimeout(callback, delayMs);
+  }
+
+  #setStatus(status) {
+    if (status === this.status) return;
+    this.status = status;
+    this.emit('status', status);
+  }
+}
