@@ -1,0 +1,25 @@
+import { ObservableValue } from './observable-value';
+import { SecureStore } from './secure-store';
+import { SqliteStorage } from './sqlite-storage';
+import { createHttpClient } from '../../client/src/api/http-client';
+import { openRelaySocket } from '../../client/src/sockets/relay-socket';
+import { systemClock } from '../../client/src/utils/clock';
+
+/**
+ * Returns the adapters of a headless phone. Its data is in `dataDirectory`, or else in memory.
+ * `agent` is an optional https.Agent for all its connections.
+ */
+export function createNodeAdapters({ apiUrl, dataDirectory, agent }) {
+  return {
+    apiUrl,
+    appState: new ObservableValue(true),
+    clock: systemClock,
+    createHttpClient: (options) =>
+      createHttpClient({ ...options, httpsAgent: agent, proxy: false }),
+    database: new SqliteStorage(dataDirectory && `${dataDirectory}/pipit.db`),
+    network: new ObservableValue({ isConnected: true, type: 'wifi', isExpensive: false }),
+    openRelaySocket: (options) => openRelaySocket({ ...options, agent }),
+    reportError: (error) => console.error(error),
+    secureStore: new SecureStore(dataDirectory && `${dataDirectory}/secure-store.json`),
+  };
+}

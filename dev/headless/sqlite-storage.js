@@ -1,0 +1,47 @@
+import { rmSync } from 'node:fs';
+
+import sqlite from 'node-sqlite3-wasm';
+
+const IN_MEMORY = ':memory:';
+
+/** The database adapter under Node. An in-memory database lasts until it is deleted. */
+export class SqliteStorage {
+  #filePath;
+  #connection = null;
+
+  constructor(filePath = IN_MEMORY) {
+    this.#filePath = filePath;
+  }
+
+  async openDriver() {
+    // The library locks with a directory, which a killed process leaves behind.
+    if (this.#filePath !== IN_MEMORY)
+      rmSync(`${this.#filePath}.lock`, { force: true, recursive: true });
+    this.#connection ??= new sqlite.Database(this.#filePath);
+    let connection = this.#connection;
+    return {
+      execAsync: async (sql) => connection.exec(sql),
+      runAsync: async (sql, parameters) => connection.run(sql, parameters),
+      getAllAsync: async (sql, parameters) => connection.all(sql, parameters),
+      closeAsync: async () => {
+        connection = null;
+        if (this.#filePath !== IN_MEMORY) this.#closeConnection();
+      },
+    };
+  }
+
+  async deleteDatabase() {
+    this.#closeConnection();
+    if (this.#filePath !== IN_MEMORY) rmSync(this.#filePath, { force: true });
+  }
+
+  /** While `isFull`, a write that needs a new page fails with SQLITE_FULL. */
+  setDiskFull(isFull) {
+    this.#connection.exec(`PRAGMA max_page_count = ${isFull ? 1 : 1_000_000_000}`);
+  }
+
+  #closeConnection() {
+    this.#connection?.close();
+    this.#connection = null;
+  }
+}

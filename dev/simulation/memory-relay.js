@@ -1,0 +1,111 @@
+import { REPLY_TIMEOUT_MS } from '../../client/src/messaging/constants';
+
+/** The relay's rules on a virtual clock. server/pipit/relay/delivery.py is the real one. */
+export class MemoryRelay {
+  /** Every event that reached the relay, as `{ userId, event, args }`. */
+  receivedEvents = [];
+  /** Every event that the relay emitted, in the same form. */
+  emittedEvents = [];
+  pushedUserIds = [];
+  #clock;
+  #users;
+  #sockets = new Map();
+  #hints = new Map();
+  #replyTimers = new Map();
+
+  constructor({ clock, users }) {
+    this.#clock = clock;
+    this.#users = users;
+  }
+
+  registerSocket(userId, socket) {
+    this.disconnectUser(userId);
+    this.#sockets.set(userId, socket);
+    const peerIds = [...this.#getHints(userId)];
+    if (peerIds.length > 0) this.emitToUser(userId, 'msg:pending', peerIds);
+  }
+
+  unregisterSocket(userId, socket) {
+    if (this.#sockets.get(userId) === socket) this.#sockets.delete(userId);
+  }
+
+  disconnectUser(userId) {
+    this.#sockets.get(userId)?.closeFromServer();
+  }
+
+  emitToUser(userId, event, ...args) {
+    const socket = this.#sockets.get(userId);
+    if (!socket) return false;
+    this.emittedEvents.push({ userId, event, args });
+    socket.deliverEvent(event, args);
+    return true;
+  }
+
+  /** Handles a phone's event, and returns the unknown recipient ids for its ack. */
+  handleEvent(userId, event, args) {
+    this.receivedEvents.push({ userId, event, args });
+    switch (event) {
+      case 'msg:send':
+      case 'msg:read':
+        return this.#forwardEnvelopes(event, userId, args[0]);
+      case 'call:offer':
+        return this.#forwardEnvelopes(event, userId, [[...args, true]]);
+      case 'msg:pending':
+        for (const [peerId, shouldPush] of args[0]) this.#storeHint(userId, peerId, shouldPush);
+        return this.#listUnknownIds(args[0]);
+      case 'msg:request':
+        for (const peerId of args[0]) this.#forwardRequest(userId, peerId);
+        return [];
+      default: {
+        const [peerId, envelope] = args;
+        if (event === 'msg:deliver') {
+          this.#clock.clearTimeout(this.#getTimers(peerId, userId).shift());
+        }
+        this.emitToUser(peerId, event, userId, envelope);
+        return [];
+      }
+    }
+  }
+
+  #forwardEnvelopes(event, senderId, entries) {
+    for (const [recipientId, envelope, shouldPush] of entries) {
+      if (this.emitToUser(recipientId, event, senderId, envelope)) {
+        const timers = this.#getTimers(senderId, recipientId);
+        const handleTimeout = () => {
+          timers.shift();
+          this.#storeHint(senderId, recipientId, shouldPush);
+        };
+        timers.push(this.#clock.setTimeout(handleTimeout, REPLY_TIMEOUT_MS));
+      } else {
+        this.#storeHint(senderId, recipientId, shouldPush);
+      }
+    }
+    return this.#listUnknownIds(entries);
+  }
+
+  #forwardRequest(requesterId, peerId) {
+    this.#getHints(requesterId).delete(peerId);
+    if (!this.emitToUser(peerId, 'msg:request', requesterId)) this.pushedUserIds.push(peerId);
+  }
+
+  #storeHint(senderId, recipientId, shouldPush) {
+    this.#getHints(recipientId).add(senderId);
+    this.emitToUser(recipientId, 'msg:pending', [senderId]);
+    if (shouldPush) this.pushedUserIds.push(recipientId);
+  }
+
+  #listUnknownIds(entries) {
+    return entries.map(([userId]) => userId).filter((userId) => !this.#users.has(userId));
+  }
+
+  #getHints(userId) {
+    if (!this.#hints.has(userId)) this.#hints.set(userId, new Set());
+    return this.#hints.get(userId);
+  }
+
+  #getTimers(senderId, recipientId) {
+    const pair = senderId + recipientId;
+    if (!this.#replyTimers.has(pair)) this.#replyTimers.set(pair, []);
+    return this.#replyTimers.get(pair);
+  }
+}

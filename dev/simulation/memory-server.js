@@ -1,0 +1,70 @@
+import { MemoryRelay } from './memory-relay';
+import { ApiError, createHttpClient } from '../../client/src/api/http-client';
+
+/** The server's accounts and relay in memory, for tests on a virtual clock. */
+export class MemoryServer {
+  users = new Map();
+  /** Every HTTP request so far, as 'method url'. */
+  requests = [];
+
+  /** `[pattern, handler]` pairs. A handler receives `{ user, body, params, match }`. */
+  routes = [
+    [/^post \/auth\/code$/, () => null],
+    [/^post \/auth\/verify$/, ({ body }) => this.#signInUser(body)],
+    [/^post \/auth\/renew$/, ({ user }) => ({ token: user.token })],
+    [/^patch \/users\/me$/, ({ user, body }) => Object.assign(user, body)],
+    [
+      /^get \/users$/,
+      ({ params }) => params.ids.match(/.{8}/g).flatMap((id) => this.users.get(id) ?? []),
+    ],
+  ];
+
+  #clock;
+  #signInCount = 0;
+
+  constructor(clock) {
+    this.#clock = clock;
+    this.relay = new MemoryRelay({ clock, users: this.users });
+  }
+
+  findUserByToken(token) {
+    return [...this.users.values()].find((user) => user.token === token);
+  }
+
+  /** Returns the app's HTTP client, with requests that take one round trip of `link`. */
+  createHttpClient({ getToken, link, network }) {
+    const adapter = async (config) => {
+      await new Promise((resolve) => this.#clock.setTimeout(resolve, link.roundTripMs));
+      if (!network.value.isConnected) throw new ApiError({ code: 'network' });
+      return { status: 200, headers: {}, config, data: this.#handleRequest(config, getToken()) };
+    };
+    return createHttpClient({ getToken, adapter });
+  }
+
+  #handleRequest({ method, url, data, params }, token) {
+    const request = `${method} ${url}`;
+    this.requests.push(request);
+    const [pattern, handler] = this.routes.find(([routePattern]) => routePattern.test(request));
+    const body = typeof data === 'string' ? JSON.parse(data) : data;
+    return handler({
+      user: this.findUserByToken(token),
+      body,
+      params,
+      match: pattern.exec(request),
+    });
+  }
+
+  #signInUser({ phoneE164, publicIdentityKey }) {
+    this.#signInCount += 1;
+    const newUser = {
+      id: `user${String(this.#signInCount).padStart(4, '0')}`,
+      displayName: null,
+      avatarRef: null,
+    };
+    const user = [...this.users.values()].find((other) => other.phoneE164 === phoneE164) ?? newUser;
+    Object.assign(user, { phoneE164, publicIdentityKey, token: `token${this.#signInCount}` });
+    this.users.set(user.id, user);
+    this.relay.disconnectUser(user.id);
+    return { ...user, userId: user.id };
+  }
+}
