@@ -1,0 +1,53 @@
+const { version } = require('./package.json');
+const { light, dark } = require('./src/constants/colors.json');
+
+const APPLICATION_ID = 'app.pipit.messenger';
+
+// Paths are absolute, because dev/ builds the same app from another directory.
+module.exports = {
+  name: 'Pipit',
+  slug: 'pipit',
+  scheme: 'pipit',
+  version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: require.resolve('./assets/icon.png'),
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    // Restoring a backup would roll the key chains back, and a cloud copy would expose content.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: require.resolve('./assets/adaptive-icon.png'),
+      backgroundColor: light['primary-container'],
+    },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    ['expo-sqlite', { useSQLCipher: true, enableFTS: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-contacts',
+      {
+        contactsPermission: 'Pipit checks which of your contacts use it. Names stay on your phone.',
+      },
+    ],
+    ['expo-image-picker', { photosPermission: 'Pipit uses only the photos that you choose.' }],
+    [
+      'expo-splash-screen',
+      {
+        image: require.resolve('./assets/splash-icon.png'),
+        imageWidth: 128,
+        backgroundColor: light['background-list'],
+        dark: { backgroundColor: dark['background-list'] },
+      },
+    ],
+    require.resolve('./plugins/with-ios-backup-exclusion'),
+  ],
+};

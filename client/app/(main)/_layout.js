@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import { useSelector } from 'react-redux';
+
+import { ProfileSetup } from '../../src/components/profile/profile-setup';
+import { AccountContext, useAccount } from '../../src/hooks/use-runtime';
+
+export const unstable_settings = { anchor: '(drawer)' };
+
+export default function MainLayout() {
+  const account = useAccount();
+  const isSignedIn = useSelector((state) => state.account.isSignedIn);
+  const hasProfile = useSelector((state) => state.profile.displayName !== null);
+  if (!isSignedIn) return null;
+  return (
+    <AccountContext value={account.context}>
+      {hasProfile ? (
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(drawer)" />
+        </Stack>
+      ) : (
+        <ProfileSetup />
+      )}
+    </AccountContext>
+  );
+}

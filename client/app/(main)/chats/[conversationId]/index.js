@@ -1,0 +1,27 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+
+import { StatusBanners } from '../../../../src/components/app/status-banners';
+import { Composer } from '../../../../src/components/chat/composer';
+import { ConversationHeader } from '../../../../src/components/chat/conversation-header';
+import { MessageList } from '../../../../src/components/chat/message-list';
+import { Screen } from '../../../../src/components/ui/screen';
+import { useConversation, useConversationVisibility } from '../../../../src/hooks/use-conversation';
+
+export default function ConversationScreen() {
+  const { conversationId } = useLocalSearchParams();
+  const conversation = useConversation(conversationId);
+  useConversationVisibility(conversationId);
+  if (conversation === null) return <Redirect href="/" />;
+  if (conversation === undefined) return <Screen className="bg-background-chat" />;
+  return (
+    <Screen key={conversation.id} className="bg-surface">
+      <ConversationHeader conversation={conversation} />
+      <View className="flex-1 bg-background-chat">
+        <StatusBanners className="mx-3 mt-2" />
+        <MessageList conversation={conversation} />
+      </View>
+      <Composer conversation={conversation} />
+    </Screen>
+  );
+}

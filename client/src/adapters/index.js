@@ -1,0 +1,26 @@
+import { addressBook } from './address-book';
+import { appState } from './app-state';
+import { database } from './database';
+import { network } from './network';
+import { secureStore } from './secure-store';
+import { system } from './system';
+import { createHttpClient } from '../api/http-client';
+import { openRelaySocket } from '../sockets/relay-socket';
+import { systemClock } from '../utils/clock';
+
+/** Returns the phone's implementation of every device interface. */
+export function createNativeAdapters(apiUrl) {
+  return {
+    apiUrl,
+    addressBook,
+    appState,
+    clock: systemClock,
+    createHttpClient,
+    database,
+    network,
+    openRelaySocket,
+    reportError: (error) => console.error(error),
+    secureStore,
+    system,
+  };
+}

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+const APPEARANCES = {
+  incoming: { fill: 'bg-bubble-incoming', textColor: 'text', tone: 'surface' },
+  outgoing: { fill: 'bg-bubble-outgoing', textColor: 'on-bubble-outgoing', tone: 'outgoing' },
+  failed: { fill: 'border border-error bg-error-container', textColor: 'text', tone: 'surface' },
+};
+
+/** Only the user's own messages have a status. */
+export function isOutgoing(message) {
+  return message.status !== null;
+}
+
+/** Returns the bubble's `fill` classes, its `textColor` token, and the `tone` of its MessageMeta. */
+export function getBubbleAppearance(message) {
+  if (message.status === 'failed') return APPEARANCES.failed;
+  return isOutgoing(message) ? APPEARANCES.outgoing : APPEARANCES.incoming;
+}
+
+export function Bubble({ message, isContinuation, className = 'px-3 py-2', children }) {
+  const corners = isOutgoing(message)
+    ? `rounded-ee-tail ${isContinuation ? 'rounded-se-tail' : ''}`
+    : `rounded-es-tail ${isContinuation ? 'rounded-ss-tail' : ''}`;
+  const { fill } = getBubbleAppearance(message);
+  return (
+    <View className={`max-w-[80%] shrink rounded-card ${corners} ${fill} ${className}`}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ConversationAvatar } from './conversation-avatar';
+import { getConversationName } from '../../contacts/names';
+import { BackButton } from '../ui/header';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+
+export function ConversationHeader({ conversation }) {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-14 flex-row items-center bg-surface px-1.5">
+      <BackButton />
+      <View className="flex-1 flex-row items-center gap-2.5 pe-2">
+        <ConversationAvatar conversation={conversation} size={40} />
+        <View className="flex-1 items-start">
+          <Text role="heading" weight="600" numberOfLines={1}>
+            {getConversationName(conversation)}
+          </Text>
+          <View className="max-w-full flex-row items-center gap-1">
+            <Icon as={Lock} color="text-muted" size={11} />
+            <Text variant="caption" color="text-muted" numberOfLines={1} className="shrink">
+              {t('conversation.encrypted')}
+            </Text>
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}

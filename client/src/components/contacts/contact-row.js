@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { getContactName } from '../../contacts/names';
+import { formatPhoneNumber } from '../../utils/phone-number';
+import { Avatar } from '../ui/avatar';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+
+const ROW = 'min-h-[60px] flex-row items-center gap-3 px-4 py-2';
+
+/** A contact's avatar, name and number, followed by `children`. Tappable if it has `onPress`. */
+export function ContactRow({ contact, children, ...props }) {
+  const Container = props.onPress ? Touchable : View;
+  const name = getContactName(contact);
+  return (
+    <Container className={ROW} {...props}>
+      <Avatar id={contact.userId} name={name} avatarRef={contact.avatarRef} size={44} />
+      <View className="flex-1 items-start">
+        <Text weight="600" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="small" color="text-muted">
+          {formatPhoneNumber(contact.phoneE164)}
+        </Text>
+      </View>
+      {children}
+    </Container>
+  );
+}
+
+/** An action at the top of a list of contacts. */
+export function ActionRow({ icon, label, onPress }) {
+  return (
+    <Touchable className={ROW} onPress={onPress}>
+      <View className="h-11 w-11 items-center justify-center rounded-full bg-primary-container">
+        <Icon as={icon} color="on-primary-container" size={20} />
+      </View>
+      <Text weight="600" color="primary" className="shrink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,54 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+import { useFormat } from '../../hooks/use-format';
+
+const TONES = {
+  info: { fill: 'bg-primary-container', accent: 'on-primary-container' },
+  warning: { fill: 'bg-warning-container', accent: 'on-warning-container' },
+  error: { fill: 'bg-error-container', accent: 'error' },
+};
+
+/** An inline notice. `action` is an optional `{ label, onPress }`. */
+export function Banner({ tone, icon = CircleAlert, title, message, action, className = '' }) {
+  const { fill, accent } = TONES[tone];
+  return (
+    <View
+      role="alert"
+      className={`flex-row items-start gap-2 rounded-2xl p-3 ${fill} ${className}`}
+    >
+      <View className="h-5 justify-center">
+        <Icon as={icon} color={accent} size={18} />
+      </View>
+      <View className="flex-1">
+        {title ? (
+          <Text variant="small" weight="600" color={accent}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="small" weight={title ? '400' : '500'} color={title ? 'text' : accent}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable
+          className="-my-3 min-h-11 min-w-11 items-center justify-center px-1"
+          onPress={() => action.onPress()}
+        >
+          <Text variant="small" weight="700" color={accent}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/** Explains `error` in the user's words, and renders nothing without one. */
+export function ErrorBanner({ error, ...props }) {
+  const { formatError } = useFormat();
+  return error ? <Banner tone="error" message={formatError(error)} {...props} /> : null;
+}

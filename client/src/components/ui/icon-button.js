@@ -1,0 +1,24 @@
+import { Icon } from './icon';
+import { Touchable } from './touchable';
+
+export function IconButton({
+  icon,
+  label,
+  color,
+  size,
+  isDirectional,
+  className = '',
+  onPress,
+  ...props
+}) {
+  return (
+    <Touchable
+      aria-label={label}
+      className={`h-11 w-11 items-center justify-center rounded-full ${className}`}
+      onPress={() => onPress()}
+      {...props}
+    >
+      <Icon as={icon} color={color} size={size} isDirectional={isDirectional} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,18 @@
+import { TextInput } from 'react-native';
+
+import { TEXT_STYLES } from './text';
+import { useTheme } from './theme';
+
+/** A TextInput in the theme's colours, without a frame. */
+export function Input({ style, ...props }) {
+  const { colors, scheme } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors['text-muted']}
+      cursorColor={colors.primary}
+      keyboardAppearance={scheme}
+      style={[{ color: colors.text, fontSize: TEXT_STYLES.body.fontSize }, style]}
+      {...props}
+    />
+  );
+}

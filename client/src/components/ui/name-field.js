@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { Text } from './text';
+import { TextField } from './text-field';
+import { countGraphemes, isWithinLimit, normalizeName } from '../../utils/text';
+
+/** A TextField that counts characters against `limit`. Longer text is flagged, never cut. */
+export function NameField({ value, limit, error, ...props }) {
+  const { t } = useTranslation();
+  const name = normalizeName(value);
+  const isTooLong = !isWithinLimit(name, limit);
+  return (
+    <TextField
+      value={value}
+      autoCapitalize="words"
+      returnKeyType="done"
+      error={isTooLong ? t('profile.nameTooLong', { maxLength: limit.maxLength }) : error}
+      trailing={
+        <Text variant="caption" color={isTooLong ? 'error' : 'text-muted'}>
+          {countGraphemes(name)}/{limit.maxLength}
+        </Text>
+      }
+      {...props}
+    />
+  );
+}

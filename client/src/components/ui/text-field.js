@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Input } from './input';
+import { Text } from './text';
+
+export function getFieldClassName({ isInvalid, isFocused }) {
+  if (isInvalid) return 'border-2 border-error bg-surface';
+  if (isFocused) return 'border-2 border-primary bg-surface';
+  return 'border-2 border-surface-variant bg-surface-variant';
+}
+
+/** A labelled input. `error` replaces `hint` below it; `leading` and `trailing` sit inside it. */
+export function TextField({ label, isLabelHidden, hint, error, leading, trailing, ...props }) {
+  const [isFocused, setIsFocused] = useState(false);
+  const frame = getFieldClassName({ isInvalid: Boolean(error), isFocused });
+  const note = error || hint;
+  return (
+    <View className="gap-2">
+      {!isLabelHidden && (
+        <Text variant="small" weight="600" color="text-muted" className="px-1">
+          {label}
+        </Text>
+      )}
+      <View className={`flex-row items-center gap-3 rounded-2xl px-3.5 ${frame}`}>
+        {leading}
+        <Input
+          aria-label={label}
+          className="min-h-[52px] min-w-0 flex-1"
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          {...props}
+        />
+        {trailing}
+      </View>
+      {note ? (
+        <Text
+          aria-live="polite"
+          variant="small"
+          color={error ? 'error' : 'text-muted'}
+          className="px-1"
+        >
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

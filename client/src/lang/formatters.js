@@ -1,0 +1,70 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { StorageError } from '../db/database';
+import { countCalendarDays } from '../utils/dates';
+
+const KB = 1000;
+const MB = 1000 * KB;
+const DAYS_PER_WEEK = 7;
+
+/** Returns the formatters for `language`, in the phone's regional variant if it has one. */
+export function createFormatters(language, t) {
+  const deviceLocale = getLocales().find((candidate) => candidate.languageCode === language);
+  const locale = deviceLocale?.languageTag ?? language;
+  const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
+  const createDateFormat = (options) => new Intl.DateTimeFormat(locale, options);
+  const timeFormat = createDateFormat({ hour: 'numeric', minute: '2-digit', hourCycle });
+  const weekdayFormat = createDateFormat({ weekday: 'long' });
+  const dateFormat = createDateFormat({ day: 'numeric', month: 'short' });
+  const yearDateFormat = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const integerFormat = new Intl.NumberFormat(locale);
+  const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+
+  // After the phone's clock is set back, stored times lie in the future.
+  const limitToNow = (time) => Math.min(time, Date.now());
+
+  const formatNumber = (value) => integerFormat.format(value);
+
+  const formatTime = (time) => timeFormat.format(limitToNow(time));
+
+  function formatDay(time) {
+    const ageDays = countCalendarDays(limitToNow(time), Date.now());
+    if (ageDays === 0) return t('dates.today');
+    if (ageDays === 1) return t('dates.yesterday');
+    if (ageDays < DAYS_PER_WEEK) return weekdayFormat.format(time);
+    const isThisYear = new Date(time).getFullYear() === new Date().getFullYear();
+    return (isThisYear ? dateFormat : yearDateFormat).format(time);
+  }
+
+  function formatTimeOrDay(time) {
+    return countCalendarDays(time, Date.now()) > 0 ? formatDay(time) : formatTime(time);
+  }
+
+  function formatDuration(totalSeconds) {
+    const seconds = String(Math.floor(totalSeconds % 60)).padStart(2, '0');
+    return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+  }
+
+  function formatBytes(byteCount) {
+    const kilobytes = Math.ceil(byteCount / KB);
+    if (kilobytes * KB < MB) return t('units.kilobytes', { value: formatNumber(kilobytes) });
+    return t('units.megabytes', { value: decimalFormat.format(byteCount / MB) });
+  }
+
+  /** Returns the text under `errors.<error.code>`, or a general one. */
+  function formatError(error) {
+    const code = error instanceof StorageError ? 'storage' : error.code;
+    const count = Math.ceil((error.retryAfterSeconds ?? 60) / 60);
+    return t([`errors.${code}`, 'errors.unknown'], { count });
+  }
+
+  return {
+    formatBytes,
+    formatDay,
+    formatDuration,
+    formatError,
+    formatNumber,
+    formatTime,
+    formatTimeOrDay,
+  };
+}

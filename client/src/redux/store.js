@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
+
+import { accountSlice, dataErased } from './account-slice';
+import { profileSlice } from './profile-slice';
+import { settingsSlice } from './settings-slice';
+import { statusSlice } from './status-slice';
+
+// AsyncStorage is not encrypted: no secret and no message belongs in a persisted slice.
+const PERSIST_CONFIG = {
+  key: 'root',
+  storage: AsyncStorage,
+  whitelist: [profileSlice.name, settingsSlice.name],
+  stateReconciler: autoMergeLevel2,
+  // A timeout would replace the stored state with the defaults on a slow phone.
+  timeout: 0,
+};
+
+const reduceSlices = combineSlices(accountSlice, profileSlice, settingsSlice, statusSlice);
+
+function reduceRoot(state, action) {
+  return reduceSlices(dataErased.match(action) ? undefined : state, action);
+}
+
+export async function createPersistedStore() {
+  const store = configureStore({
+    reducer: persistReducer(PERSIST_CONFIG, reduceRoot),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+  });
+  await new Promise((resolve) => persistStore(store, null, resolve));
+  return store;
+}

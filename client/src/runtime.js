@@ -1,0 +1,18 @@
+import { Account } from './account/account';
+import { bindAccountToStore } from './redux/bind-account';
+import { createPersistedStore } from './redux/store';
+
+/** Opens everything that runs without a screen, and returns `{ adapters, store, account }`. */
+export async function startRuntime(createAdapters) {
+  const adapters = await createAdapters();
+  const store = await createPersistedStore();
+  const account = new Account({ adapters, getSettings: () => store.getState().settings });
+  bindAccountToStore(account, store);
+  try {
+    await account.open();
+  } catch (error) {
+    await account.close();
+    throw error;
+  }
+  return { adapters, store, account };
+}

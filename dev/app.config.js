@@ -1,0 +1,3 @@
+const config = require('../client/app.config');
+
+module.exports = { ...config, platforms: [...config.platforms, 'web'] };

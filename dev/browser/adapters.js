@@ -1,0 +1,31 @@
+import './preview.css';
+
+import { appState } from '../../client/src/adapters/app-state';
+import { createHttpClient } from '../../client/src/api/http-client';
+import { openRelaySocket } from '../../client/src/sockets/relay-socket';
+import { systemClock } from '../../client/src/utils/clock';
+import { getDevServerUrl } from '../server-url';
+import { addressBook } from './address-book';
+import { database } from './database';
+import { network } from './network';
+import { overrides } from './overrides';
+
+/** The browser preview's stand-ins. Neither its database nor its keys are encrypted at rest. */
+export function createAdapters() {
+  return {
+    apiUrl: overrides.apiUrl ?? getDevServerUrl(window.location.hostname),
+    addressBook,
+    appState,
+    clock: systemClock,
+    createHttpClient,
+    database,
+    network,
+    openRelaySocket,
+    reportError: (error) => window.reportError(error),
+    secureStore: window.localStorage,
+    system: {
+      openSettings: () => window.alert('A phone opens the system settings here.'),
+      shareText: (text) => window.alert(`A phone opens the share sheet with: ${text}`),
+    },
+  };
+}

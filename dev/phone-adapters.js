@@ -1,0 +1,9 @@
+import Constants from 'expo-constants';
+
+import { getDevServerUrl } from './server-url';
+import { createNativeAdapters } from '../client/src/adapters';
+
+export function createAdapters() {
+  const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
+  return createNativeAdapters(getDevServerUrl(hostname));
+}
