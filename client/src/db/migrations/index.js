@@ -1,4 +1,8 @@
 import createChat from './001-chat';
+import createAttachments from './002-attachments';
+import createGroups from './003-groups';
+import createCalls from './004-calls';
+import createBlocks from './005-blocks';
 
 // `PRAGMA user_version` counts the applied entries. Append only; never edit a released one.
-export const MIGRATIONS = [createChat];
+export const MIGRATIONS = [createChat, createAttachments, createGroups, createCalls, createBlocks];

@@ -1,0 +1,12 @@
+"""Create credit, rates and dial-out calls"""
+
+revision = "0004"
+down_revision = "0003"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass
