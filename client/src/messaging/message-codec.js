@@ -1,21 +1,45 @@
-// The fields of a message item: [wireId, body, kind code, details]. A text omits the last two.
+// The fields of a message item: [wireId, body, kind code, details, attachment].
+// A text has only the first two. For other kinds, `body` is an optional caption.
 import { WIRE_ID_LENGTH } from './constants';
 import { assertField } from './item-codec';
 import { MESSAGE_TEXT_LIMIT } from '../constants/limits';
+import { decodeAttachment, encodeAttachment } from '../media/attachment-codec';
+import { MEDIA_MESSAGE_KINDS } from '../media/message-kinds';
 import { isWithinLimit } from '../utils/text';
+
+/** `{ code, hasAttachment, encodeDetails(details), decodeDetails(fields) }` by kind. */
+const MESSAGE_KINDS = { ...MEDIA_MESSAGE_KINDS };
 
 export function isWireId(value) {
   return value instanceof Uint8Array && value.length === WIRE_ID_LENGTH;
 }
 
-export function encodeMessageFields(message) {
-  return [message.wireId, message.body];
+function isMessageText(value) {
+  return typeof value === 'string' && isWithinLimit(value, MESSAGE_TEXT_LIMIT);
 }
 
-/** Returns `{ wireId, kind, body }`, or throws a MalformedItemError. */
-export function decodeMessageFields([wireId, body, kindCode = null]) {
+export function encodeMessageFields({ wireId, body = null, kind, details, attachment, sentAt }) {
+  if (kind === 'text') return [wireId, body];
+  const { code, encodeDetails, hasAttachment } = MESSAGE_KINDS[kind];
+  const attachmentFields = hasAttachment ? encodeAttachment(attachment, sentAt) : null;
+  return [wireId, body, code, encodeDetails(details), attachmentFields];
+}
+
+/** Returns `{ wireId, kind, body, details?, attachment? }`, or throws a MalformedItemError. */
+export function decodeMessageFields([wireId, body, code = null, detailFields, attachmentFields]) {
   assertField(isWireId(wireId), 'wireId');
-  assertField(kindCode === null, 'message kind');
-  assertField(typeof body === 'string' && isWithinLimit(body, MESSAGE_TEXT_LIMIT), 'body');
-  return { wireId, kind: 'text', body };
+  if (code === null) {
+    assertField(isMessageText(body), 'body');
+    return { wireId, kind: 'text', body };
+  }
+  const kind = Object.keys(MESSAGE_KINDS).find((name) => MESSAGE_KINDS[name].code === code);
+  assertField(kind, 'message kind');
+  assertField(body === null || isMessageText(body), 'body');
+  assertField(Array.isArray(detailFields), 'details');
+  const { decodeDetails, hasAttachment } = MESSAGE_KINDS[kind];
+  const details = decodeDetails(detailFields);
+  if (!hasAttachment) return { wireId, kind, body, details };
+  const attachment = decodeAttachment(attachmentFields);
+  const { sizeBytes } = attachment;
+  return { wireId, kind, body, details: { ...details, sizeBytes }, attachment };
 }

@@ -17,8 +17,8 @@ export function normalizeMessageText(text) {
 /** Stores `{ conversationId, kind, body?, details? }` as a queued message, without sending it. */
 export function saveOutgoingMessage({ identity, clock }, tx, content) {
   const message = {
-    ...content,
     ...generateMessageId(),
+    ...content,
     senderId: identity.userId,
     status: 'queued',
   };
