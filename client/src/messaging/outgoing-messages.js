@@ -5,8 +5,9 @@ import { appendMessage } from './history';
 import { encodeMessageFields } from './message-codec';
 import { generateMessageId } from './message-id';
 import { MESSAGE_TEXT_LIMIT } from '../constants/limits';
+import { getAttachment, updateAttachment } from '../db/attachments';
 import { listMessageDeliveries, saveQueuedDelivery } from '../db/deliveries';
-import { getMessage } from '../db/messages';
+import { getMessage, setMessageStatus } from '../db/messages';
 import { isWithinLimit } from '../utils/text';
 
 /** Returns `text` as it is stored and sent. SQLite's drivers truncate a string at U+0000. */
@@ -43,28 +44,49 @@ export async function enqueueMessage({ outbox }, tx, message, audience) {
   await refreshMessageStatus(tx, messageId);
 }
 
-/** Commits and returns the message. Delivery continues in the background, also across restarts. */
-export async function sendText(context, conversationId, text) {
-  const body = normalizeMessageText(text);
-  if (body === '' || !isWithinLimit(body, MESSAGE_TEXT_LIMIT)) {
-    throw new RangeError(`text must have 1 to ${MESSAGE_TEXT_LIMIT.maxLength} characters`);
-  }
+/**
+ * Commits and returns a message of `{ kind, body?, details? }`. Delivery continues in the
+ * background, also across restarts.
+ */
+export function sendMessage(context, conversationId, content) {
   return context.database.runInTransaction(async (tx) => {
     const audience = await getAudience(context, tx, conversationId);
-    const message = await saveOutgoingMessage(context, tx, { conversationId, kind: 'text', body });
+    const message = await saveOutgoingMessage(context, tx, { ...content, conversationId });
     await enqueueMessage(context, tx, message, audience);
     return message;
   });
 }
 
-/** Queues the failed copies of a message again. */
-export function retryMessage(context, messageId) {
+export async function sendText(context, conversationId, text) {
+  const body = normalizeMessageText(text);
+  if (body === '' || !isWithinLimit(body, MESSAGE_TEXT_LIMIT)) {
+    throw new RangeError(`text must have 1 to ${MESSAGE_TEXT_LIMIT.maxLength} characters`);
+  }
+  return sendMessage(context, conversationId, { kind: 'text', body });
+}
+
+/** The upload sends whatever the server lacks, and then queues the copies for `recipientIds`. */
+async function requeueUpload(tx, message, recipientIds) {
+  await updateAttachment(tx, message.id, { uploadState: 'uploading', recipientIds });
+  if (message.status === 'failed') {
+    await setMessageStatus(tx, message.id, { status: 'queued', failureReason: null });
+  }
+}
+
+/** Queues the failed copies of a message again, or only the one for `onlyPeerId`. */
+export function retryMessage(context, messageId, onlyPeerId = null) {
   return context.database.runInTransaction(async (tx) => {
     const message = await getMessage(tx, messageId);
     const audience = await getAudience(context, tx, message.conversationId);
     const peerIds = (await listMessageDeliveries(tx, messageId))
       .filter(({ status, peerId }) => status === 'failed' && audience.peerIds.includes(peerId))
-      .map((delivery) => delivery.peerId);
-    await enqueueMessage(context, tx, message, { ...audience, peerIds });
+      .map((delivery) => delivery.peerId)
+      .filter((peerId) => onlyPeerId === null || peerId === onlyPeerId);
+    const attachment = await getAttachment(tx, messageId);
+    if (attachment) {
+      await requeueUpload(tx, message, [...new Set([...attachment.recipientIds, ...peerIds])]);
+    } else {
+      await enqueueMessage(context, tx, message, { ...audience, peerIds });
+    }
   });
 }
