@@ -1,5 +1,6 @@
 import EventEmitter from 'eventemitter3';
 
+import { attachCalls } from '../calls';
 import { Directory } from '../contacts/directory';
 import { attachMessaging } from '../messaging';
 import { attachConnectivity } from './connectivity';
@@ -29,6 +30,7 @@ export function startContext({ adapters, database, http, identity, getToken, get
   };
   context.directory = new Directory(context);
   attachMessaging(context);
+  attachCalls(context);
   // Last, so that every service is subscribed before the socket opens.
   attachConnectivity(context);
   return context;

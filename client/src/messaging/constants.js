@@ -4,6 +4,7 @@ import { DAY_MS, SECOND_MS } from '../constants/time';
 export const ItemKind = {
   MESSAGE: 0,
   READ: 1,
+  MISSED_CALL: 8,
 };
 
 export const WIRE_ID_LENGTH = 6;

@@ -19,7 +19,8 @@ export function assertField(isValid, fieldName) {
   if (!isValid) throw new MalformedItemError(`The item's ${fieldName} is invalid`);
 }
 
-function decodeArray(plaintext) {
+/** Returns the MessagePack array in `plaintext`, or an empty one if it is malformed. */
+export function decodeArray(plaintext) {
   try {
     const value = decode(plaintext, { maxArrayLength: plaintext.length });
     return Array.isArray(value) ? value : [];
