@@ -48,3 +48,7 @@ export async function downloadAvatar(http, userId) {
   const path = `/users/${encodeURIComponent(userId)}/avatar`;
   return new Uint8Array((await http.get(path, { responseType: 'arraybuffer' })).data);
 }
+
+export async function deleteOwnAccount(http) {
+  await http.delete('/users/me');
+}

@@ -37,3 +37,25 @@ export function setAddressBookName(db, userId, addressBookName) {
     userId,
   ]);
 }
+
+export function acceptContact(db, userId) {
+  return db.run('UPDATE contacts SET isAccepted = 1 WHERE userId = ? AND isAccepted = 0', [userId]);
+}
+
+/** Sets `verifiedKey`, unless the stored key is no longer the `publicIdentityKey` that was compared. */
+export function setKeyVerified(db, { userId, publicIdentityKey }, isVerified) {
+  return db.run('UPDATE contacts SET verifiedKey = ? WHERE userId = ? AND publicIdentityKey = ?', [
+    isVerified,
+    userId,
+    publicIdentityKey,
+  ]);
+}
+
+/** Returns the contacts that are verified, in the address book or in a direct conversation. */
+export function listVerifiableContacts(db) {
+  return db.getAll(
+    `SELECT *, MAX(fetchedAt) AS fetchedAt FROM contacts
+     WHERE verifiedKey OR addressBookName IS NOT NULL OR userId IN (SELECT id FROM conversations)
+     GROUP BY phoneE164`,
+  );
+}

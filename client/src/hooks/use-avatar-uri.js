@@ -5,21 +5,32 @@ import { createWebpDataUri } from '../utils/data-uri';
 
 /** Returns the user's photo as a data URI, or null while there is none to show. */
 export function useAvatarUri(userId, avatarRef) {
-  const { directory, tasks } = useAccountContext();
+  const { database, directory, tasks } = useAccountContext();
   const [avatar, setAvatar] = useState(null);
+  // A recycled list row still holds the previous user's photo.
+  const isLoaded = avatar !== null && avatar.avatarRef === avatarRef;
 
   useEffect(() => {
-    if (!avatarRef) return undefined;
+    if (!avatarRef || isLoaded) return undefined;
     let isCurrent = true;
-    tasks.run(async () => {
+
+    async function loadImage() {
       const image = await directory.loadAvatar(userId, avatarRef);
-      if (isCurrent) setAvatar({ avatarRef, uri: createWebpDataUri(image) });
-    });
+      if (image && isCurrent) setAvatar({ avatarRef, uri: createWebpDataUri(image) });
+    }
+
+    // A stranger's photo becomes available when they are accepted.
+    function handleChange(changedTables) {
+      if (changedTables.has('contacts')) tasks.run(loadImage);
+    }
+
+    database.on('change', handleChange);
+    tasks.run(loadImage);
     return () => {
       isCurrent = false;
+      database.off('change', handleChange);
     };
-  }, [directory, tasks, userId, avatarRef]);
+  }, [database, directory, tasks, userId, avatarRef, isLoaded]);
 
-  // A recycled list row still holds the previous user's photo.
-  return avatarRef && avatar?.avatarRef === avatarRef ? avatar.uri : null;
+  return isLoaded ? avatar.uri : null;
 }

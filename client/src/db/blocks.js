@@ -1,0 +1,47 @@
+// `contacts.blockedAt` is the start of a current block. `blockedPeriods` holds the ended ones.
+
+export async function isPeerBlocked(db, peerId) {
+  const row = await db.getFirst(
+    'SELECT 1 FROM contacts WHERE userId = ? AND blockedAt IS NOT NULL',
+    [peerId],
+  );
+  return row !== null;
+}
+
+export function listBlockedContacts(db) {
+  return db.getAll('SELECT * FROM contacts WHERE blockedAt IS NOT NULL');
+}
+
+export async function excludeBlockedPeers(db, peerIds) {
+  const blockedIds = new Set((await listBlockedContacts(db)).map((contact) => contact.userId));
+  return peerIds.filter((peerId) => !blockedIds.has(peerId));
+}
+
+export function startBlockedPeriod(db, peerId, now) {
+  return db.run('UPDATE contacts SET blockedAt = ? WHERE userId = ? AND blockedAt IS NULL', [
+    now,
+    peerId,
+  ]);
+}
+
+export async function endBlockedPeriod(tx, peerId, now) {
+  await tx.run(
+    `INSERT INTO blockedPeriods (peerId, startedAt, endedAt)
+     SELECT userId, blockedAt, ? FROM contacts WHERE userId = ? AND blockedAt IS NOT NULL`,
+    [now, peerId],
+  );
+  await tx.run('UPDATE contacts SET blockedAt = NULL WHERE userId = ?', [peerId]);
+}
+
+/**
+ * Whether `sentAt` falls in an ended block of `peerId`. A period that ends after `now` is ignored:
+ * the clock was set back, so new items would match it.
+ */
+export async function wasSentWhileBlocked(db, { peerId, sentAt }, now) {
+  const row = await db.getFirst(
+    `SELECT 1 FROM blockedPeriods
+     WHERE peerId = ? AND ? BETWEEN startedAt AND endedAt AND endedAt <= ?`,
+    [peerId, sentAt, now],
+  );
+  return row !== null;
+}
