@@ -7,4 +7,6 @@ export const DEFAULT_SETTINGS = {
   autoDownloadWifiMaxBytes: 1_000_000,
   // null until the user has chosen.
   treatWifiAsMetered: null,
+  // 'system', 'light' or 'dark'.
+  appearance: 'system',
 };
