@@ -48,6 +48,7 @@ module.exports = {
         dark: { backgroundColor: dark['background-list'] },
       },
     ],
+    require.resolve('./plugins/with-crashlytics'),
     require.resolve('./plugins/with-ios-backup-exclusion'),
   ],
 };

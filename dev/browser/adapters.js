@@ -25,6 +25,7 @@ export function createAdapters() {
     secureStore: window.localStorage,
     system: {
       openSettings: () => window.alert('A phone opens the system settings here.'),
+      setColorScheme: (scheme) => (document.documentElement.style.colorScheme = scheme ?? ''),
       shareText: (text) => window.alert(`A phone opens the share sheet with: ${text}`),
     },
   };

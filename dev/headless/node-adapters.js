@@ -12,6 +12,7 @@ import { systemClock } from '../../client/src/utils/clock';
 export function createNodeAdapters({ apiUrl, dataDirectory, agent }) {
   return {
     apiUrl,
+    addressBook: { hasPermission: async () => false },
     appState: new ObservableValue(true),
     clock: systemClock,
     createHttpClient: (options) =>

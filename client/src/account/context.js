@@ -2,6 +2,7 @@ import EventEmitter from 'eventemitter3';
 
 import { attachCalls } from '../calls';
 import { Directory } from '../contacts/directory';
+import { attachStrangerMatching } from '../contacts/strangers';
 import { attachMessaging } from '../messaging';
 import { attachConnectivity } from './connectivity';
 import { TaskRunner } from './task-runner';
@@ -30,6 +31,7 @@ export function startContext({ adapters, database, http, identity, getToken, get
   };
   context.directory = new Directory(context);
   attachMessaging(context);
+  attachStrangerMatching(context);
   attachCalls(context);
   // Last, so that every service is subscribed before the socket opens.
   attachConnectivity(context);

@@ -1,5 +1,6 @@
 import { addressBook } from './address-book';
 import { appState } from './app-state';
+import { createErrorReporter } from './crash-reports';
 import { database } from './database';
 import { network } from './network';
 import { secureStore } from './secure-store';
@@ -19,7 +20,7 @@ export function createNativeAdapters(apiUrl) {
     database,
     network,
     openRelaySocket,
-    reportError: (error) => console.error(error),
+    reportError: createErrorReporter(network),
     secureStore,
     system,
   };

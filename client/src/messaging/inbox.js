@@ -3,15 +3,20 @@ import { savePlaceholder } from './incoming-messages';
 import { assertField, decodeItems, encodeReceipt, MalformedItemError } from './item-codec';
 import { handleReply } from './replies';
 import { EnvelopeType, getEnvelopeType, REJECT_ENVELOPE } from '../crypto/envelope';
+import { excludeBlockedPeers, isPeerBlocked, wasSentWhileBlocked } from '../db/blocks';
 import { StorageError } from '../db/database';
 import { getInboundPosition, saveInboundPosition } from '../db/inbound-streams';
 import { splitIntoBatches } from '../utils/arrays';
 import { KeyedQueue } from '../utils/keyed-queue';
 
-/** Receives the relay's stream events, and answers every envelope with exactly one reply. */
+/**
+ * Receives the relay's stream events, and answers every envelope with exactly one reply, unless
+ * its sender is blocked.
+ */
 export class Inbox {
   #context;
   #itemHandlers = new Map();
+  #kindsExemptFromBlocking = new Set();
   #peerQueue = new KeyedQueue();
 
   constructor(context) {
@@ -19,8 +24,9 @@ export class Inbox {
     this.#context = context;
     this.subscribeToPeerEvent('msg:send', (...args) => this.#answerEnvelope(...args));
     this.subscribeToPeerEvent('msg:read', (...args) => this.#answerEnvelope(...args));
-    this.subscribeToPeerEvent('msg:deliver', (...args) => handleReply(context, ...args));
-    this.subscribeToPeerEvent('msg:request', (peerId) => context.outbox.resumePeer(peerId));
+    // These two drive this phone's own stream, which still carries group items to a blocked peer.
+    this.#subscribeInOrder('msg:deliver', (...args) => handleReply(context, ...args));
+    this.#subscribeInOrder('msg:request', (peerId) => context.outbox.resumePeer(peerId));
     connection.on('msg:pending', (peerIds) => tasks.run(() => this.requestEnvelopes(peerIds)));
   }
 
@@ -28,13 +34,22 @@ export class Inbox {
    * Sets `handler(context, tx, item)` for the items of `kind`. An item is
    * `{ peerId, sequence, kind, scope, fields, sentAt }`. If `handler` throws, its writes are
    * rolled back and the item leaves a placeholder.
+   * Items sent while their peer was blocked are discarded, unless `isExemptFromBlocking`.
    */
-  registerItemHandler(kind, handler) {
+  registerItemHandler(kind, handler, { isExemptFromBlocking = false } = {}) {
     this.#itemHandlers.set(kind, handler);
+    if (isExemptFromBlocking) this.#kindsExemptFromBlocking.add(kind);
+  }
+
+  /** As #subscribeInOrder, but drops the events of blocked peers. */
+  subscribeToPeerEvent(event, handler) {
+    this.#subscribeInOrder(event, async (peerId, envelope) => {
+      if (!(await isPeerBlocked(this.#context.database, peerId))) await handler(peerId, envelope);
+    });
   }
 
   /** Calls `handler(peerId, envelope)` for the relay's `event`, after the peer's earlier events. */
-  subscribeToPeerEvent(event, handler) {
+  #subscribeInOrder(event, handler) {
     const { connection, tasks } = this.#context;
     connection.on(event, (peerId, envelope) => {
       tasks.run(() => this.#peerQueue.runTask(peerId, () => handler(peerId, envelope)));
@@ -44,7 +59,8 @@ export class Inbox {
   async requestEnvelopes(peerIds) {
     // A request that overtook a receipt would make the peer upload its envelope again.
     await this.#peerQueue.waitForTasks(peerIds);
-    for (const batch of splitIntoBatches(peerIds, MAX_ENTRIES_PER_EVENT)) {
+    const unblockedIds = await excludeBlockedPeers(this.#context.database, peerIds);
+    for (const batch of splitIntoBatches(unblockedIds, MAX_ENTRIES_PER_EVENT)) {
       this.#context.connection.sendEvent('msg:request', batch);
     }
   }
@@ -92,6 +108,8 @@ export class Inbox {
   }
 
   async #applyItem(tx, item) {
+    const isExempt = this.#kindsExemptFromBlocking.has(item.kind);
+    if (!isExempt && (await wasSentWhileBlocked(tx, item, this.#context.clock.now()))) return;
     try {
       const handler = this.#itemHandlers.get(item.kind);
       assertField(handler, 'kind');
