@@ -4,25 +4,19 @@ import os
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
-from pathlib import Path
 
 import psycopg
-from alembic import command
-from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import make_url
+
+from pipit.database import build_libpq_url
+from pipit.migrate import migrate_database
 
 DEFAULT_DATABASE_URL = "postgresql:///pipit_dev"
 
 
 def get_database_url() -> str:
     return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
-
-
-def build_libpq_url(database_url: str, database_name: str | None = None) -> str:
-    """Return `database_url` without a driver name, and with `database_name` if one is given."""
-    url = make_url(database_url).set(drivername="postgresql", database=database_name)
-    return url.render_as_string(hide_password=False)
 
 
 def execute_on_server(database_url: str, template: str) -> None:
@@ -33,19 +27,13 @@ def execute_on_server(database_url: str, template: str) -> None:
         connection.execute(sql.SQL(template).format(name))
 
 
-def create_alembic_config(database_url: str) -> Config:
-    config = Config(Path(__file__).parent.parent / "alembic.ini")
-    config.attributes["database_url"] = database_url
-    return config
-
-
 def prepare_database(database_url: str) -> None:
     """Create the database if it cannot be opened, then migrate it."""
     try:
         psycopg.connect(build_libpq_url(database_url), connect_timeout=10).close()
     except psycopg.OperationalError:
         execute_on_server(database_url, "CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
-    command.upgrade(create_alembic_config(database_url), "head")
+    migrate_database(database_url)
 
 
 @contextmanager

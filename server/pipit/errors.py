@@ -1,13 +1,19 @@
 """Domain errors and their mapping to HTTP responses."""
 
+import logging
 from typing import ClassVar
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from redis import RedisError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from pipit.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
@@ -35,6 +41,11 @@ class PayloadTooLargeError(DomainError):
     code = "payload_too_large"
 
 
+class ServiceUnavailableError(DomainError):
+    status_code = 503
+    code = "unavailable"
+
+
 class RateLimitError(DomainError):
     status_code = 429
     code = "rate_limited"
@@ -52,6 +63,14 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_domain_error(request: Request, error: DomainError) -> JSONResponse:
         body = {"code": error.code, "detail": str(error)}
         return JSONResponse(body, error.status_code, error.get_headers())
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(RedisError)
+    async def handle_storage_error(request: Request, error: Exception) -> JSONResponse:
+        message = f"{'Redis' if isinstance(error, RedisError) else 'PostgreSQL'} is unavailable"
+        logger.error(message, exc_info=error)
+        return await handle_domain_error(request, ServiceUnavailableError(message))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:

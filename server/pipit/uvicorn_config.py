@@ -7,6 +7,9 @@ from pipit.relay.schemas import MAX_FRAME_BYTES
 from pipit.relay.websocket import BoundedWebSocketProtocol
 from pipit.settings import Settings
 
+# Requests in progress get this long after SIGTERM. A transfer that takes longer is resumed.
+SHUTDOWN_TIMEOUT_SECONDS = 20
+
 
 def create_uvicorn_config(app: FastAPI, settings: Settings, **options: Any) -> uvicorn.Config:
     return uvicorn.Config(
@@ -22,6 +25,7 @@ def create_uvicorn_config(app: FastAPI, settings: Settings, **options: Any) -> u
         date_header=False,
         # A new TLS connection costs more than most requests.
         timeout_keep_alive=120,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         # Lookup URLs hold number hashes.
         access_log=False,
         **options,

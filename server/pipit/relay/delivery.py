@@ -1,13 +1,14 @@
 """Forwards envelopes between phones, and tells a phone when a peer holds something for it."""
 
-import asyncio
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+from pipit import metrics
 from pipit.database import SessionFactory
 from pipit.gateways.push import PushGateway
 from pipit.relay import hints
+from pipit.relay.reply_timers import ReplyTimers
 from pipit.relay.routing import SocketRouter
 from pipit.relay.schemas import PendingEntry, SendEntry
 from pipit.relay.throttling import PairThrottle, UserPair
@@ -28,13 +29,14 @@ class DeliveryService:
         self._session_factory = session_factory
         self._router = router
         self._push_gateway = push_gateway
-        self._reply_timeout_seconds = settings.relay_reply_timeout_seconds
-        self._reply_timers: dict[UserPair, asyncio.Task[None]] = {}
-        self._unanswered_counts: dict[UserPair, int] = {}
+        self._reply_timers = ReplyTimers(
+            self._handle_reply_timeout, settings.relay_reply_timeout_seconds
+        )
         self._pushes = PairThrottle(self._send_push, settings.relay_push_interval_seconds)
         self._requests = PairThrottle(
             self._forward_request, settings.relay_request_interval_seconds
         )
+        router.observe_event("msg:deliver", self._record_reply)
 
     async def forward_messages(self, sender_id: str, entries: list[SendEntry]) -> list[str]:
         return await self._forward_envelopes("msg:send", sender_id, entries)
@@ -44,13 +46,9 @@ class DeliveryService:
         return await self._forward_envelopes("msg:read", sender_id, without_push)
 
     async def forward_reply(self, recipient_id: str, sender_id: str, envelope: bytes) -> None:
-        pair = (sender_id, recipient_id)
-        if pair in self._unanswered_counts:
-            self._unanswered_counts[pair] -= 1
-            if self._unanswered_counts[pair] == 0:
-                del self._unanswered_counts[pair]
-                self._reply_timers.pop(pair).cancel()
-        await self._router.emit_to_user(sender_id, "msg:deliver", recipient_id, envelope)
+        # With a socket, the sender's process records the reply as it emits it.
+        if not await self._router.emit_to_user(sender_id, "msg:deliver", recipient_id, envelope):
+            self._record_reply(sender_id, recipient_id, envelope)
 
     async def forward_offer(self, caller_id: str, callee_id: str, envelope: bytes) -> list[str]:
         return await self._forward_envelopes("call:offer", caller_id, [(callee_id, envelope, True)])
@@ -83,8 +81,7 @@ class DeliveryService:
             await self._router.emit_to_user(user_id, "msg:pending", peer_ids)
 
     def cancel_tasks(self) -> None:
-        for timer in self._reply_timers.values():
-            timer.cancel()
+        self._reply_timers.cancel_timers()
         self._pushes.cancel_actions()
         self._requests.cancel_actions()
 
@@ -93,22 +90,17 @@ class DeliveryService:
     ) -> list[str]:
         undelivered: list[PendingEntry] = []
         for recipient_id, envelope, should_push in entries:
-            if await self._router.emit_to_user(recipient_id, event, sender_id, envelope):
-                self._restart_reply_timer((sender_id, recipient_id), should_push)
-            else:
+            # Before the emit: through Redis, the reply can arrive before the emit returns.
+            self._reply_timers.add_envelope((sender_id, recipient_id), should_push)
+            if not await self._router.emit_to_user(recipient_id, event, sender_id, envelope):
+                self._reply_timers.remove_envelope((sender_id, recipient_id))
                 undelivered.append((recipient_id, should_push))
         return await self.store_hints(sender_id, undelivered) if undelivered else []
 
-    def _restart_reply_timer(self, pair: UserPair, should_push: bool) -> None:
-        self._unanswered_counts[pair] = self._unanswered_counts.get(pair, 0) + 1
-        if pair in self._reply_timers:
-            self._reply_timers[pair].cancel()
-        self._reply_timers[pair] = asyncio.create_task(self._await_reply(pair, should_push))
+    def _record_reply(self, sender_id: str, recipient_id: str, envelope: bytes) -> None:
+        self._reply_timers.remove_envelope((sender_id, recipient_id))
 
-    async def _await_reply(self, pair: UserPair, should_push: bool) -> None:
-        """Store a hint when the recipient stays silent: its socket may be half-open."""
-        await asyncio.sleep(self._reply_timeout_seconds)
-        del self._reply_timers[pair], self._unanswered_counts[pair]
+    async def _handle_reply_timeout(self, pair: UserPair, should_push: bool) -> None:
         sender_id, recipient_id = pair
         async with self._disconnect_on_failure(sender_id):
             await self.store_hints(sender_id, [(recipient_id, should_push)])
@@ -135,5 +127,6 @@ class DeliveryService:
         try:
             yield
         except Exception:
+            metrics.RELAY_FAILURES.inc()
             logger.exception("A deferred relay action failed")
             await self._router.disconnect_user(user_id)

@@ -20,6 +20,7 @@ EVENT_CODES = {
     "call:answer": 14,
     "call:ice": 15,
     "call:end": 16,
+    "pstn:state": 17,
 }
 EVENT_NAMES = {code: name for name, code in EVENT_CODES.items()}
 

@@ -1,5 +1,7 @@
 """Maps each user to their one socket."""
 
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 import socketio
@@ -8,6 +10,8 @@ from starlette.types import Send
 
 from pipit.relay.throttling import TokenBucket
 from pipit.relay.websocket import close_websocket
+
+REPLACED_REASON = "Replaced by a newer socket"
 
 
 @dataclass(frozen=True, slots=True)
@@ -23,15 +27,30 @@ class Connection:
 
 
 class SocketRouter:
+    """Routes within one process. RedisSocketRouter extends it to several."""
+
     def __init__(self, socket_server: socketio.AsyncServer) -> None:
         self._socket_server = socket_server
         self._connections: dict[str, Connection] = {}
+        self._observers: dict[str, Callable[..., None]] = {}
+
+    @property
+    def is_ready(self) -> bool:
+        return True
+
+    @asynccontextmanager
+    async def run_routing(self) -> AsyncIterator[None]:
+        yield
+
+    def observe_event(self, event: str, observer: Callable[..., None]) -> None:
+        """Call `observer(user_id, *arguments)` when a socket of this process is sent `event`."""
+        self._observers[event] = observer
 
     async def register_connection(self, connection: Connection) -> None:
         previous = self._connections.get(connection.user_id)
         self._connections[connection.user_id] = connection
         if previous:
-            await previous.close(status.WS_1000_NORMAL_CLOSURE, "Replaced by a newer socket")
+            await previous.close(status.WS_1000_NORMAL_CLOSURE, REPLACED_REASON)
 
     async def unregister_connection(self, connection: Connection) -> None:
         if self._connections.get(connection.user_id) is connection:
@@ -42,10 +61,17 @@ class SocketRouter:
         connection = self._connections.get(user_id)
         if connection is None:
             return False
+        if observer := self._observers.get(event):
+            observer(user_id, *arguments)
         await self._socket_server.emit(event, arguments, to=connection.socket_id)
         return True
 
     async def disconnect_user(self, user_id: str) -> None:
-        connection = self._connections.pop(user_id, None)
-        if connection:
-            await connection.close(status.WS_1000_NORMAL_CLOSURE, "Closed by the server")
+        if connection := self._connections.get(user_id):
+            await self._close_socket(
+                connection, status.WS_1000_NORMAL_CLOSURE, "Closed by the server"
+            )
+
+    async def _close_socket(self, connection: Connection, code: int, reason: str) -> None:
+        await self.unregister_connection(connection)
+        await connection.close(code, reason)

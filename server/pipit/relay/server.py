@@ -1,15 +1,18 @@
 """The Socket.IO server: authenticates sockets, and validates and dispatches their events."""
 
 import logging
-from collections.abc import Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from functools import partial
 from typing import Any
 
 import socketio
 from limits import RateLimitItemPerMinute
 from pydantic import TypeAdapter, ValidationError
+from redis.asyncio import Redis
 from starlette import status
 
+from pipit import metrics
 from pipit.auth.tokens import authenticate_token
 from pipit.database import SessionFactory
 from pipit.errors import DomainError
@@ -17,7 +20,9 @@ from pipit.gateways.push import PushGateway
 from pipit.rate_limiter import RateLimiter
 from pipit.relay import schemas
 from pipit.relay.delivery import DeliveryService
+from pipit.relay.manager import RoomlessManager
 from pipit.relay.packet import MALFORMED_EVENT, CompactPacket
+from pipit.relay.redis_routing import RedisSocketRouter
 from pipit.relay.routing import Connection, SocketRouter
 from pipit.relay.throttling import TokenBucket
 from pipit.relay.websocket import AUTHENTICATED_SCOPE_KEY, WebSocketGuard
@@ -40,6 +45,7 @@ class RelayServer:
         session_factory: SessionFactory,
         rate_limiter: RateLimiter,
         push_gateway: PushGateway | None,
+        redis: Redis | None = None,
     ) -> None:
         self._settings = settings
         self._session_factory = session_factory
@@ -47,6 +53,7 @@ class RelayServer:
         self._connections: dict[str, Connection] = {}
         self._socket_server = socketio.AsyncServer(
             async_mode="asgi",
+            client_manager=RoomlessManager(),
             serializer=CompactPacket,
             transports=["websocket"],
             # Concurrent handlers would reorder a socket's envelopes.
@@ -57,12 +64,25 @@ class RelayServer:
             # React Native always sends an Origin. Sockets authenticate by token, not by cookie.
             cors_allowed_origins=[],
         )
-        self.router = SocketRouter(self._socket_server)
+        self.router = (
+            RedisSocketRouter(self._socket_server, redis)
+            if redis
+            else SocketRouter(self._socket_server)
+        )
         self._delivery = DeliveryService(settings, session_factory, self.router, push_gateway)
         self.asgi_app = WebSocketGuard(
             socketio.ASGIApp(self._socket_server), settings.relay_authentication_timeout_seconds
         )
         self._register_handlers()
+
+    @asynccontextmanager
+    async def run_relay(self) -> AsyncIterator[None]:
+        metrics.RELAY_SOCKETS.set_function(lambda: len(self._connections))
+        async with self.router.run_routing():
+            try:
+                yield
+            finally:
+                self._delivery.cancel_tasks()
 
     def cancel_tasks(self) -> None:
         self._delivery.cancel_tasks()
@@ -83,7 +103,10 @@ class RelayServer:
             self._register_event(event, schemas.ENVELOPE_ARGUMENTS, action)
 
     def _register_event(self, event: str, schema: TypeAdapter[Any], action: EventAction) -> None:
+        event_counter = metrics.RELAY_EVENTS.labels(event)
+
         async def handle_event(socket_id: str, *raw_arguments: object) -> list[str] | None:
+            event_counter.inc()
             connection = self._connections[socket_id]
             try:
                 arguments = schema.validate_python(raw_arguments)
@@ -95,6 +118,7 @@ class RelayServer:
                 reason = f"Invalid {event}: {error.errors()[0]['msg']}"
                 await connection.close(status.WS_1008_POLICY_VIOLATION, reason)
             except Exception:
+                metrics.RELAY_FAILURES.inc()
                 logger.exception("The %s handler failed", event)
                 await connection.close(status.WS_1011_INTERNAL_ERROR, f"{event} failed")
             return None
@@ -110,6 +134,7 @@ class RelayServer:
             await self._handle_disconnect(socket_id)
             if isinstance(error, DomainError):
                 raise socketio.exceptions.ConnectionRefusedError(error.code) from None
+            metrics.RELAY_FAILURES.inc()
             logger.exception("The connect handler failed")
             raise socketio.exceptions.ConnectionRefusedError("unavailable") from None
 
