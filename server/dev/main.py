@@ -27,6 +27,8 @@ class DevSettings(Settings):
     host: str = "0.0.0.0"
     code_requests_per_number_per_day: int = 1_000
     code_requests_per_address_per_hour: int = 100_000
+    code_requests_per_country_per_day: int = 100_000
+    code_requests_per_day: int = 100_000
 
 
 def create_dev_app(settings: Settings) -> FastAPI:

@@ -1,5 +1,5 @@
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, nullcontext
 
 from fastapi import FastAPI
 from starlette.routing import WebSocketRoute
@@ -10,8 +10,10 @@ from pipit.body_limit import BodyLimitMiddleware
 from pipit.database import create_database_engine, create_session_factory
 from pipit.errors import ErrorResponse, register_error_handlers
 from pipit.gateways import Gateways
-from pipit.jobs import create_scheduler
+from pipit.jobs import run_scheduler
+from pipit.metrics import MetricsMiddleware
 from pipit.rate_limiter import RateLimiter
+from pipit.redis_client import create_redis_client
 from pipit.relay.server import RelayServer
 from pipit.settings import Settings
 from pipit.users.router import router as users_router
@@ -20,16 +22,18 @@ from pipit.users.router import router as users_router
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
-    rate_limiter = RateLimiter()
-    relay = RelayServer(settings, session_factory, rate_limiter, gateways.push)
+    redis = create_redis_client(settings.redis_url) if settings.redis_url else None
+    rate_limiter = RateLimiter(redis)
+    relay = RelayServer(settings, session_factory, rate_limiter, gateways.push, redis)
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        scheduler = create_scheduler(session_factory)
-        scheduler.start()
-        yield
-        scheduler.shutdown(wait=False)
-        relay.cancel_tasks()
+        async with (
+            redis or nullcontext(),
+            relay.run_relay(),
+            run_scheduler(settings, gateways, session_factory),
+        ):
+            yield
         await engine.dispose()
 
     app = FastAPI(
@@ -49,6 +53,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(MetricsMiddleware)
     app.include_router(health.router)
     app.include_router(auth_router)
     app.include_router(users_router)

@@ -14,9 +14,14 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=0, le=65535)
+    metrics_port: int | None = Field(default=None, gt=0, le=65535)
+    redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://", repr=False)
 
     code_requests_per_number_per_day: int = Field(default=10, gt=0)
     code_requests_per_address_per_hour: int = Field(default=60, gt=0)
+    code_requests_per_country_per_day: int = Field(default=1_000, gt=0)
+    code_requests_per_day: int = Field(default=2_000, gt=0)
+    sms_countries: str | None = Field(default=None, pattern=r"^[ ,]*(([A-Za-z]{2}|001)\b[ ,]*)+$")
     lookups_per_user_per_day: int = Field(default=50_000, gt=0)
 
     relay_authentication_timeout_seconds: float = Field(default=60, gt=0)
