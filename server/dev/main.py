@@ -13,6 +13,7 @@ from pydantic import SecretStr
 from sqlalchemy import make_url
 
 from dev.database import create_temporary_database, get_database_url, prepare_database
+from dev.dial_out import add_dev_dial_out_gateways, load_sample_rates
 from dev.fakes import FakePushGateway, FakeSmsGateway
 from dev.router import create_sms_router
 from pipit.app import create_app
@@ -33,7 +34,8 @@ class DevSettings(Settings):
 
 def create_dev_app(settings: Settings) -> FastAPI:
     sms = FakeSmsGateway()
-    app = create_app(settings, Gateways(sms=sms, push=FakePushGateway()))
+    gateways = add_dev_dial_out_gateways(Gateways(sms=sms, push=FakePushGateway()))
+    app = create_app(settings, gateways)
     app.include_router(create_sms_router(sms))
     # The browser preview is served from the bundler's origin.
     app.add_middleware(
@@ -72,6 +74,7 @@ def main() -> None:
             )
         print(f"Using the database {make_url(database_url)}", flush=True)
         settings = DevSettings(database_url=database_url)
+        load_sample_rates(settings)
         config = create_uvicorn_config(
             create_dev_app(settings), settings, ssl_certfile=arguments.certificate
         )

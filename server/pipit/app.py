@@ -7,11 +7,14 @@ from starlette.routing import WebSocketRoute
 from pipit import health
 from pipit.auth.router import router as auth_router
 from pipit.body_limit import BodyLimitMiddleware
+from pipit.credit.router import router as credit_router
 from pipit.database import create_database_engine, create_session_factory
 from pipit.errors import ErrorResponse, register_error_handlers
 from pipit.gateways import Gateways
 from pipit.jobs import run_scheduler
 from pipit.metrics import MetricsMiddleware
+from pipit.pstn.router import router as pstn_router
+from pipit.pstn.supervisor import CallSupervisor
 from pipit.rate_limiter import RateLimiter
 from pipit.redis_client import create_redis_client
 from pipit.relay.server import RelayServer
@@ -25,12 +28,14 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     redis = create_redis_client(settings.redis_url) if settings.redis_url else None
     rate_limiter = RateLimiter(redis)
     relay = RelayServer(settings, session_factory, rate_limiter, gateways.push, redis)
+    call_supervisor = CallSupervisor(session_factory, relay.router)
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         async with (
             redis or nullcontext(),
             relay.run_relay(),
+            call_supervisor.end_calls_on_exit(),
             run_scheduler(settings, gateways, session_factory),
         ):
             yield
@@ -50,6 +55,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.session_factory = session_factory
     app.state.rate_limiter = rate_limiter
     app.state.socket_router = relay.router
+    app.state.call_supervisor = call_supervisor
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
@@ -57,5 +63,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.include_router(health.router)
     app.include_router(auth_router)
     app.include_router(users_router)
+    app.include_router(credit_router)
+    app.include_router(pstn_router)
     app.router.routes.append(WebSocketRoute("/socket.io/", relay.asgi_app))
     return app

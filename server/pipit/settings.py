@@ -1,6 +1,6 @@
 """Configuration, read from environment variables and validated at start-up."""
 
-from pydantic import Field, SecretStr
+from pydantic import Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -10,7 +10,13 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
 
 
-class Settings(DatabaseSettings):
+class CreditSettings(DatabaseSettings):
+    credit_currency: str = Field(default="USD", pattern=r"^[A-Z]{3}$")
+    # The credit for each store product id, in hundredths of the currency.
+    credit_packs: dict[str, PositiveInt] = {"credit_2": 200, "credit_5": 500, "credit_10": 1000}
+
+
+class Settings(CreditSettings):
     secret_key: SecretStr = Field(min_length=32)
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=0, le=65535)

@@ -6,6 +6,7 @@ import { countCalendarDays } from '../utils/dates';
 const KB = 1000;
 const MB = 1000 * KB;
 const DAYS_PER_WEEK = 7;
+const MINOR_UNIT_DIGITS = 2;
 
 /** Returns the formatters for `language`, in the phone's regional variant if it has one. */
 export function createFormatters(language, t) {
@@ -51,6 +52,12 @@ export function createFormatters(language, t) {
     return t('units.megabytes', { value: decimalFormat.format(byteCount / MB) });
   }
 
+  /** `amountMinor` is in hundredths of the ISO `currency`. */
+  function formatMoney(amountMinor, currency) {
+    const options = { style: 'currency', currency, minimumFractionDigits: MINOR_UNIT_DIGITS };
+    return (amountMinor / 10 ** MINOR_UNIT_DIGITS).toLocaleString(locale, options);
+  }
+
   /** Returns the text under `errors.<error.code>`, or a general one. */
   function formatError(error) {
     const code = error instanceof StorageError ? 'storage' : error.code;
@@ -63,6 +70,7 @@ export function createFormatters(language, t) {
     formatDay,
     formatDuration,
     formatError,
+    formatMoney,
     formatNumber,
     formatTime,
     formatTimeOrDay,

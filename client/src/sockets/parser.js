@@ -18,6 +18,7 @@ const EVENT_NAMES = [
   'call:answer',
   'call:ice',
   'call:end',
+  'pstn:state',
 ];
 
 function convertToFields({ type, id = null, data = null }) {
