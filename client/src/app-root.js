@@ -6,6 +6,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
+import { AppearanceScope } from './components/app/appearance-scope';
+import { ErrorBoundary } from './components/app/error-boundary';
 import { StartupError } from './components/app/startup-error';
 import { RuntimeContext } from './hooks/use-runtime';
 
@@ -28,7 +30,11 @@ export function AppRoot({ getRuntime, routes }) {
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
-        <ExpoRoot context={routes} />
+        <AppearanceScope>
+          <ErrorBoundary onError={runtime.adapters.reportError}>
+            <ExpoRoot context={routes} />
+          </ErrorBoundary>
+        </AppearanceScope>
       </Provider>
     </RuntimeContext>
   );

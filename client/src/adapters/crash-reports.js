@@ -1,4 +1,3 @@
-/* global ErrorUtils */
 import Constants from 'expo-constants';
 
 import { redactError } from '../utils/redact-error';

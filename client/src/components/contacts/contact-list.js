@@ -6,6 +6,7 @@ import { ContactRow } from './contact-row';
 import { InviteButton } from './invite-button';
 import { filterContacts, sortContactsByName } from '../../contacts/contact-search';
 import { getContactName } from '../../contacts/names';
+import { VerificationTag } from '../privacy/verification-tag';
 import { ListNote, SectionLabel } from '../ui/list-labels';
 import { Spinner } from '../ui/spinner';
 
@@ -37,8 +38,13 @@ export function ContactList({ addressBook, query, header, onSelect }) {
 
   function renderRow({ item: { type, label, count, contact } }) {
     if (type === 'label') return <SectionLabel label={label} detail={count} />;
-    if (type === 'member')
-      return <ContactRow contact={contact} onPress={() => onSelect(contact)} />;
+    if (type === 'member') {
+      return (
+        <ContactRow contact={contact} onPress={() => onSelect(contact)}>
+          {contact.verifiedKey ? <VerificationTag isVerified /> : null}
+        </ContactRow>
+      );
+    }
     return (
       <ContactRow contact={contact}>
         <InviteButton isCompact name={getContactName(contact)} />

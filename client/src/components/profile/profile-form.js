@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { DiscardGuard } from './discard-guard';
 import { pickAvatarImage } from './pick-avatar';
 import { saveOwnProfile } from '../../account/profile';
 import { DISPLAY_NAME_LIMIT } from '../../constants/limits';
@@ -34,6 +35,8 @@ export function ProfileForm({ submitLabel, onSaved, children }) {
   const displayName = normalizeName(text);
   const avatarRef = avatarImage === undefined ? profile.avatarRef : null;
   const hasPhoto = Boolean(avatarImage ?? avatarRef);
+  const isNewProfile = profile.displayName === null;
+  const hasChanges = displayName !== profile.displayName || avatarImage !== undefined;
 
   const pickPhoto = useAsyncAction(async () => {
     const image = await pickAvatarImage();
@@ -87,13 +90,14 @@ export function ProfileForm({ submitLabel, onSaved, children }) {
         label={t('profile.name')}
         limit={DISPLAY_NAME_LIMIT}
         autoComplete="name"
-        autoFocus={!profile.displayName}
+        autoFocus={isNewProfile}
         value={text}
         onChangeText={setText}
         onSubmitEditing={saveProfile.run}
         error={hasSubmitted && displayName === '' && t('profile.nameMissing')}
       />
       <ErrorBanner error={saveProfile.error} />
+      {!isNewProfile && hasChanges && !saveProfile.isPending && <DiscardGuard />}
     </FormBody>
   );
 }

@@ -1,0 +1,29 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+
+import { sortContactsByName } from '../../contacts/contact-search';
+import { ErrorBanner } from '../ui/banner';
+import { Spinner } from '../ui/spinner';
+import { Text } from '../ui/text';
+
+/** Lists the contacts of a live query's `result` by name, under a `description`. */
+export function StoredContactList({ result, description, emptyState, renderContact }) {
+  const { data, error } = result;
+  const contacts = useMemo(() => data && sortContactsByName(data), [data]);
+  if (error) return <ErrorBanner error={error} className="m-4" />;
+  if (!contacts) return <Spinner className="flex-1" />;
+  if (contacts.length === 0) return emptyState;
+  return (
+    <FlashList
+      data={contacts}
+      keyExtractor={(contact) => contact.userId}
+      renderItem={({ item }) => renderContact(item)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Text variant="small" color="text-muted" className="px-4 pb-3">
+          {description}
+        </Text>
+      }
+    />
+  );
+}
