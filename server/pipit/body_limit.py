@@ -6,6 +6,11 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 MAX_BODY_BYTES = 64_000
 
 
+def is_body_limited(scope: Scope) -> bool:
+    # The blob routes authenticate first, and stream a body within the blob's declared size.
+    return scope["type"] == "http" and not scope["path"].startswith("/blobs/")
+
+
 class BodyLimitMiddleware:
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -21,4 +26,4 @@ class BodyLimitMiddleware:
                 raise HTTPException(413, f"The body must be at most {MAX_BODY_BYTES} bytes")
             return message
 
-        await self._app(scope, receive_within_limit if scope["type"] == "http" else receive, send)
+        await self._app(scope, receive_within_limit if is_body_limited(scope) else receive, send)
