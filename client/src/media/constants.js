@@ -1,7 +1,6 @@
 export const MAX_ATTACHMENT_BYTES = 100_000_000;
 export const MAX_VIDEO_SECONDS = 60;
 export const MAX_SELECTED_FILES = 10;
-export const FILE_NAME_LIMIT = { maxLength: 255, maxBytes: 1024 };
 
 /** The plaintext bytes of every chunk but the last. The value is part of the wire format. */
 export const CHUNK_BYTES = 128 * 1024;

@@ -1,5 +1,8 @@
 export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
 
+/** Appended to a `localPath`, these name the files that are erased together with it. */
+export const DERIVED_FILE_SUFFIXES = { partialChunk: '.part', poster: '.jpg', iosAudio: '.caf' };
+
 const MIME_TYPE_PATTERN = /^[\w.+-]{1,30}\/[\w.+-]{1,100}$/;
 
 // iOS selects a decoder by the file's extension.

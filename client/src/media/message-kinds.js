@@ -1,8 +1,7 @@
 import { base64 } from '@scure/base';
 
-import { FILE_NAME_LIMIT } from './constants';
 import { assertField, isUnsignedInteger } from '../messaging/item-codec';
-import { isWithinLimit } from '../utils/text';
+import { sanitizeFileName } from '../utils/file-name';
 
 const MIN_THUMB_HASH_BYTES = 5;
 const MAX_THUMB_HASH_BYTES = 32;
@@ -44,11 +43,8 @@ export const MEDIA_MESSAGE_KINDS = {
     hasAttachment: true,
     encodeDetails: ({ fileName }) => [fileName],
     decodeDetails([fileName]) {
-      assertField(
-        typeof fileName === 'string' && isWithinLimit(fileName, FILE_NAME_LIMIT),
-        'fileName',
-      );
-      return { fileName };
+      assertField(typeof fileName === 'string', 'fileName');
+      return { fileName: sanitizeFileName(fileName) };
     },
   },
 };

@@ -4,7 +4,7 @@ import { BLOB_KEY_BYTES, ENCRYPTION_KEY_BYTES, MAX_ATTACHMENT_BYTES } from './co
 import { MediaError } from './errors';
 import { getLocalPath, isMimeType, UNKNOWN_MIME_TYPE } from './file-types';
 import { MESSAGE_TEXT_LIMIT } from '../constants/limits';
-import { insertAttachment, updateAttachment } from '../db/attachments';
+import { getAttachment, insertAttachment, updateAttachment } from '../db/attachments';
 import { getAudience } from '../messaging/addressing';
 import { generateMessageId } from '../messaging/message-id';
 import { normalizeMessageText, saveOutgoingMessage } from '../messaging/outgoing-messages';
@@ -58,4 +58,17 @@ export async function sendAttachment(context, conversationId, content) {
     await files.deleteFile(localPath);
     throw error;
   }
+}
+
+/** Sends the stored file of `message` to another conversation, under new keys. */
+export async function forwardAttachment(context, message, conversationId) {
+  const attachment = await getAttachment(context.database, message.id);
+  if (attachment?.downloadState !== 'done') throw new MediaError('file_not_downloaded');
+  return sendAttachment(context, conversationId, {
+    kind: message.kind,
+    details: message.details,
+    caption: message.body,
+    mime: attachment.mime,
+    uri: await context.adapters.files.getUri(attachment.localPath),
+  });
 }

@@ -67,7 +67,7 @@ export async function sendText(context, conversationId, text) {
 
 /** The upload sends whatever the server lacks, and then queues the copies for `recipientIds`. */
 async function requeueUpload(tx, message, recipientIds) {
-  await updateAttachment(tx, message.id, { uploadState: 'uploading', recipientIds });
+  await updateAttachment(tx, message.id, { uploadState: 'queued', recipientIds });
   if (message.status === 'failed') {
     await setMessageStatus(tx, message.id, { status: 'queued', failureReason: null });
   }

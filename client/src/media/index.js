@@ -1,0 +1,36 @@
+import { watchBlobExpiry } from './blob-expiry';
+import { TransferQueue } from './transfer-queue';
+import { listDiscardedFiles } from '../db/discarded-files';
+
+/** Adds `transfers` to `context`. */
+export function attachMedia(context) {
+  const { connection, database, events, tasks } = context;
+  const transfers = new TransferQueue(context);
+  context.transfers = transfers;
+  let networkType = null;
+
+  function handleDatabaseChange(tables) {
+    if (tables.has('attachments')) {
+      transfers.refreshTransfers();
+    } else if (tables.has('messages') || tables.has('conversations')) {
+      // A deletion that cascades to attachments is not listed in `tables`.
+      tasks.run(async () => {
+        if ((await listDiscardedFiles(database)).length > 0) transfers.refreshTransfers();
+      });
+    }
+  }
+
+  database.on('change', handleDatabaseChange);
+  connection.on('connect', () => transfers.skipBackoffs());
+  events.on('networkChanged', ({ type, isConnected }) => {
+    // A request stays bound to the interface that it was sent on.
+    if (type !== networkType || !isConnected) transfers.restartTransfers();
+    networkType = type;
+    transfers.refreshTransfers();
+  });
+  events.on('stop', () => {
+    database.off('change', handleDatabaseChange);
+    transfers.stop();
+  });
+  watchBlobExpiry(context);
+}
