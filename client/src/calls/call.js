@@ -24,6 +24,7 @@ export class Call extends EventEmitter {
   #mutex = new Mutex();
   #microphone = null;
   #stateTimer = null;
+  #durationTimer = null;
 
   /** @param fields `{ direction, media, id?, peerId?, dialledNumber? }` */
   constructor(context, fields) {
@@ -41,6 +42,7 @@ export class Call extends EventEmitter {
       bytesUsed: 0,
       meterSamples: [],
       isLinkPoor: false,
+      isTurnOff: false,
       hasMicrophone: false,
       isMuted: false,
       isSpeakerOn: false,
@@ -69,12 +71,14 @@ export class Call extends EventEmitter {
     this.#restartStateTimer();
     // With early media, the link connects before the call is answered.
     if (state === 'connecting') this.activateIfConnected();
+    if (state === 'active' && this.snapshot.connectedAt === null) {
+      this.updateSnapshot({ connectedAt: this.#context.clock.now() });
+      this.#scheduleDurationUpdate();
+    }
   }
 
   activateIfConnected() {
-    if (!this.link?.isConnected) return;
-    const connectedAt = this.snapshot.connectedAt ?? this.#context.clock.now();
-    this.enterState('active', { connectedAt });
+    if (this.link?.isConnected) this.enterState('active');
   }
 
   /** Runs `task` after the call's earlier tasks, unless the call has ended. An error ends it. */
@@ -96,6 +100,7 @@ export class Call extends EventEmitter {
     await this.#openMicrophone();
     const iceServers = await fetchIceServers(this.#context);
     this.#assertInProgress();
+    this.updateSnapshot({ isTurnOff: iceServers.length === 0 });
     this.link = new MediaLink(this.#context, { microphone: this.#microphone, iceServers });
     this.link.on('state', (linkState) => this.#handleLinkState(linkState));
     this.link.on('sample', (sample) => this.#handleSample(sample));
@@ -114,11 +119,13 @@ export class Call extends EventEmitter {
   /** `endReason` names its texts under `call.endReasons` in the language files. */
   end(endReason) {
     if (this.isEnded) return;
-    const { adapters, tasks } = this.#context;
+    const { adapters, clock, tasks } = this.#context;
+    const durationSec = Math.floor(this.#getDurationMs() / SECOND_MS);
+    clock.clearTimeout(this.#durationTimer);
     if (this.#microphone) adapters.webRtc.releaseStream(this.#microphone);
     this.#microphone = null;
     this.link?.close().catch((error) => tasks.reportError(error));
-    this.enterState('ended', { endReason, hasMicrophone: false, ...this.#measureDuration() });
+    this.enterState('ended', { endReason, durationSec, hasMicrophone: false });
     this.emit('ended', endReason);
   }
 
@@ -145,10 +152,9 @@ export class Call extends EventEmitter {
 
   #handleSample(sample) {
     const { bytesUsed, meterSamples, video } = this.snapshot;
-    const isLinkPoor = sample.isPoor || Boolean(video?.isPaused || video?.isPeerPaused);
+    const isLinkPoor = sample.isPoor || Boolean(video?.isPaused);
     const meterSample = { bitsPerSecond: sample.bitsPerSecond, isPoor: isLinkPoor };
     this.updateSnapshot({
-      ...this.#measureDuration(),
       bytesUsed: bytesUsed + sample.bytesIn + sample.bytesOut,
       meterSamples: [...meterSamples, meterSample].slice(-METER_SAMPLE_COUNT),
       isLinkPoor,
@@ -156,11 +162,17 @@ export class Call extends EventEmitter {
     this.emit('sample', sample);
   }
 
-  #measureDuration() {
+  #getDurationMs() {
     const { connectedAt } = this.snapshot;
-    if (connectedAt === null || this.isEnded) return {};
-    const elapsedMs = Math.max(0, this.#context.clock.now() - connectedAt);
-    return { durationSec: Math.floor(elapsedMs / SECOND_MS) };
+    return connectedAt === null ? 0 : Math.max(0, this.#context.clock.now() - connectedAt);
+  }
+
+  #scheduleDurationUpdate() {
+    const delayMs = SECOND_MS - (this.#getDurationMs() % SECOND_MS);
+    this.#durationTimer = this.#context.clock.setTimeout(() => {
+      this.#scheduleDurationUpdate();
+      this.updateSnapshot({ durationSec: Math.floor(this.#getDurationMs() / SECOND_MS) });
+    }, delayMs);
   }
 
   #restartStateTimer() {

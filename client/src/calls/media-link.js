@@ -34,7 +34,6 @@ export class MediaLink extends EventEmitter {
   constructor(context, { microphone, iceServers }) {
     super();
     this.#context = context;
-    this.hasTurnServer = iceServers.length > 0;
     this.peerConnection = context.adapters.webRtc.createPeerConnection({
       iceServers,
       bundlePolicy: 'max-bundle',
@@ -85,23 +84,17 @@ export class MediaLink extends EventEmitter {
     }
   }
 
-  #getElapsedMs() {
-    return Math.max(0, this.#context.clock.now() - this.#connectedAt);
-  }
-
   #scheduleSample() {
     const { clock, tasks } = this.#context;
-    // Samples also advance the call's timer, which would skip seconds if they drifted.
-    const delayMs = SAMPLE_INTERVAL_MS - (this.#getElapsedMs() % SAMPLE_INTERVAL_MS);
     this.#sampleTimer = clock.setTimeout(() => {
       this.#scheduleSample();
       tasks.run(() => this.#adaptAudioBitrate());
-    }, delayMs);
+    }, SAMPLE_INTERVAL_MS);
   }
 
   async #adaptAudioBitrate() {
     const { totalBytes, isCongested } = await this.#takeSample();
-    const elapsedMs = this.#getElapsedMs();
+    const elapsedMs = this.#context.clock.now() - this.#connectedAt;
     const maxBitrate = this.#audioBitrate.selectBitrate({ totalBytes, elapsedMs, isCongested });
     if (!this.#isClosed) await updateEncoding(this.#audioSender, { maxBitrate });
   }

@@ -14,17 +14,27 @@ function selectRowsThatFit(rows) {
   });
 }
 
+/** Returns whether the next envelope for `peerId`, whose PeerState is `peer`, is an initiation. */
+export async function isHandshakeDue(tx, { sessions, peerId, peer }) {
+  if (peer.needsHandshake) return true;
+  return !(await sessions.hasUsableOutboundSession(tx, peerId, { isInCall: peer.isSessionInCall }));
+}
+
 /**
  * Returns `{ envelope, hasMessage, handshake? }` with an initiation or with the items at the head
- * of the outbox, or null if the outbox of `peerId` is empty.
+ * of the outbox, or null if there is nothing to send to `peerId`.
  */
-export async function buildNextEnvelope(tx, { sessions, peerId, needsHandshake, now }) {
+export async function buildNextEnvelope(
+  tx,
+  { sessions, peerId, needsHandshake, peer = { needsHandshake, isCallRinging: false }, now },
+) {
   const { itemCount, messageCount } = await countOutboxItems(tx, peerId);
-  if (itemCount === 0) return null;
-  const hasMessage = messageCount > 0;
-  if (needsHandshake || !(await sessions.hasUsableOutboundSession(tx, peerId))) {
+  if (itemCount === 0 && !peer.isCallRinging) return null;
+  const hasMessage = messageCount > 0 || peer.isCallRinging;
+  if (await isHandshakeDue(tx, { sessions, peerId, peer })) {
     return { ...(await sessions.createInitiation(tx, peerId)), hasMessage };
   }
+  if (itemCount === 0) return null;
   const rows = selectRowsThatFit(await listOutboxHead(tx, peerId, MAX_ENVELOPE_ITEM_COUNT));
   const address = { peerId, direction: 'outbound', channel: 'stream' };
   const plaintext = encodeItems(rows, now);

@@ -9,6 +9,10 @@ export class PeerState {
   handshake = null;
   /** The peer rejected the stored session, so the next envelope is an initiation. */
   needsHandshake = false;
+  /** This phone's call awaits an answer, and counts as a message in the outbox. */
+  isCallRinging = false;
+  /** This phone's call uses the outbound session, which is therefore not replaced for its age. */
+  isSessionInCall = false;
   rejectCount = 0;
   /** Consecutive failures of a key lookup or a database write. */
   errorCount = 0;

@@ -37,13 +37,14 @@ export class SessionStore {
     this.#clock = clock;
   }
 
-  async hasUsableOutboundSession(tx, peerId) {
+  /** A session that `isInCall` does not expire, because a handshake could lose a signal. */
+  async hasUsableOutboundSession(tx, peerId, { isInCall }) {
     const session = await getSession(tx, { peerId, direction: 'outbound', channel: 'stream' });
-    return (
-      session !== null &&
-      Math.abs(this.#clock.now() - session.createdAt) < MAX_SESSION_AGE_MS &&
-      session.sendChain.counter < MAX_SESSION_ENVELOPES
-    );
+    if (!session) return false;
+    const isExpired =
+      Math.abs(this.#clock.now() - session.createdAt) >= MAX_SESSION_AGE_MS ||
+      session.sendChain.counter >= MAX_SESSION_ENVELOPES;
+    return isInCall || !isExpired;
   }
 
   /** Returns the `envelope`, and the `handshake` to keep in memory for acceptResponse. */

@@ -1,0 +1,156 @@
+import { updateEncoding } from './media-link';
+import { VideoGate } from './video-gate';
+import { estimateVideoBytesPerMinute, getVideoLimits, HD_RESOLUTION } from './video-limits';
+
+const CAMERA_FORMAT = { width: 1280, height: HD_RESOLUTION, frameRate: 30 };
+
+/** The video half of a PeerCall. Video flows only while both users have accepted its cost. */
+export class CallVideo {
+  /** The flags of the peer's latest signal. */
+  peerFlags = {};
+
+  #context;
+  #gate = new VideoGate();
+  /** 'undecided', 'accepted' or 'declined'. */
+  #consent = 'undecided';
+  #promptReason = 'peerCamera';
+  #isCameraOn = false;
+  #isCameraDenied = false;
+  #facingMode = 'user';
+  /** `{ stream, facingMode }` while the camera is open. */
+  #camera = null;
+  #remoteStream = null;
+  #isHd = false;
+  #isClosed = false;
+
+  constructor(context) {
+    this.#context = context;
+  }
+
+  /** Turning the camera on also accepts the cost of video. */
+  setCameraOn(isCameraOn) {
+    this.#isCameraOn = isCameraOn;
+    this.#isCameraDenied = false;
+    if (isCameraOn) this.#consent = 'accepted';
+    else this.#gate = new VideoGate();
+  }
+
+  flipCamera() {
+    this.#facingMode = this.#facingMode === 'user' ? 'environment' : 'user';
+  }
+
+  answerPrompt(isAccepted) {
+    this.#consent = isAccepted ? 'accepted' : 'declined';
+    if (!isAccepted) this.setCameraOn(false);
+  }
+
+  revokeConsent(promptReason) {
+    if (this.#consent !== 'accepted') return;
+    this.#consent = 'undecided';
+    this.#promptReason = promptReason;
+  }
+
+  setRemoteTrack(track) {
+    this.#remoteStream ??= this.#context.adapters.webRtc.createStream(track);
+  }
+
+  applySample(sample) {
+    this.#isHd = sample.receivedResolution >= HD_RESOLUTION;
+    if (this.#isAgreed && this.#isCameraOn && this.#context.visibility.isForeground) {
+      this.#gate.applySample(sample, this.#context.clock.now());
+    }
+  }
+
+  /** Opens, flips or closes the camera as the user has asked. */
+  async updateCamera() {
+    const { webRtc } = this.#context.adapters;
+    const facingMode = this.#facingMode;
+    // Most phones cannot open two cameras at once.
+    if (!this.#isCameraOn || this.#camera?.facingMode !== facingMode) this.#closeCamera();
+    if (this.#isCameraOn && !this.#camera) {
+      const stream = await webRtc.openStream({ video: { ...CAMERA_FORMAT, facingMode } });
+      this.#camera = stream && { stream, facingMode };
+      if (!stream) this.setCameraOn(false);
+      this.#isCameraDenied = !stream;
+      if (this.#isClosed) this.#closeCamera();
+    }
+    // A decision lasts until both cameras are off.
+    if (!this.#isCameraOn && !this.peerFlags.isCameraOn) {
+      this.#consent = 'undecided';
+      this.#promptReason = 'peerCamera';
+    }
+  }
+
+  /** Gives the RTCRtpSender the camera and the limits that both phones' settings allow. */
+  async updateSender(sender) {
+    const track = this.#camera?.stream.getTracks()[0] ?? null;
+    if (sender.track !== track) await sender.replaceTrack(track);
+    if (!track) return;
+    const { resolution, ...limits } = this.#getLimits();
+    const { width, height } = track.getSettings();
+    const scaleResolutionDownBy = Math.max(1, Math.min(width, height) / resolution);
+    await updateEncoding(sender, { ...limits, scaleResolutionDownBy });
+  }
+
+  /** Returns the video flow from the peer's point of view, as buildSdp takes it. */
+  getPeerFlow() {
+    return {
+      sendsVideo: this.#isAgreed && this.peerFlags.isCameraOn,
+      receivesVideo: this.#isAgreed && this.#isCameraOn && this.#gate.state !== 'paused',
+    };
+  }
+
+  getFlags() {
+    return {
+      isCameraOn: this.#isCameraOn,
+      acceptsVideo: this.#consent === 'accepted',
+      declinesVideo: this.#consent === 'declined',
+      isDataSaverOn: this.#context.getSettings().dataSaver,
+      isVideoPaused: this.#gate.state !== 'open',
+      // Both systems stop the camera of an app in the background.
+      isCameraSuspended: this.#isCameraOn && !this.#context.visibility.isForeground,
+    };
+  }
+
+  getSnapshot() {
+    const peer = this.peerFlags;
+    const isAnyCameraOn = this.#isCameraOn || Boolean(peer.isCameraOn);
+    const isOwnVideoPaused = this.#isAgreed && this.#gate.state !== 'open';
+    const isPeerVisible = peer.isCameraOn && !peer.isVideoPaused && !peer.isCameraSuspended;
+    return {
+      isActive: this.#isAgreed && isAnyCameraOn,
+      isCameraOn: this.#isCameraOn,
+      isCameraDenied: this.#isCameraDenied,
+      isFrontCamera: this.#facingMode === 'user',
+      localStream: this.#camera?.stream ?? null,
+      remoteStream: this.#isAgreed && isPeerVisible ? this.#remoteStream : null,
+      isHd: this.#isHd,
+      isOwnVideoPaused,
+      isPaused: isOwnVideoPaused || (this.#isAgreed && peer.isVideoPaused),
+      promptReason: isAnyCameraOn && this.#consent === 'undecided' ? this.#promptReason : null,
+      isAwaitingPeer: this.#isCameraOn && !peer.acceptsVideo && !peer.declinesVideo,
+      isDeclinedByPeer: this.#isCameraOn && Boolean(peer.declinesVideo),
+      bytesPerMinute: estimateVideoBytesPerMinute(this.#getLimits()),
+    };
+  }
+
+  close() {
+    this.#isClosed = true;
+    this.#closeCamera();
+    if (this.#remoteStream) this.#context.adapters.webRtc.releaseStream(this.#remoteStream);
+    this.#remoteStream = null;
+  }
+
+  get #isAgreed() {
+    return this.#consent === 'accepted' && Boolean(this.peerFlags.acceptsVideo);
+  }
+
+  #getLimits() {
+    return getVideoLimits(this.#context.getSettings().dataSaver || this.peerFlags.isDataSaverOn);
+  }
+
+  #closeCamera() {
+    if (this.#camera) this.#context.adapters.webRtc.releaseStream(this.#camera.stream);
+    this.#camera = null;
+  }
+}

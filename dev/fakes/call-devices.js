@@ -1,0 +1,21 @@
+/** Records the audio state that a phone would apply. */
+export class FakeCallAudio {
+  state = { mode: 'idle', isSpeakerOn: false };
+
+  setState(state) {
+    this.state = state;
+  }
+}
+
+/** Records why Android's foreground service would be running. */
+export class FakeForegroundService {
+  reasons = new Set();
+
+  async addReason(reason) {
+    this.reasons.add(reason);
+  }
+
+  async removeReason(reason) {
+    this.reasons.delete(reason);
+  }
+}
