@@ -1,3 +1,4 @@
+import { createGroupRoutes } from './group-routes';
 import { MemoryRelay } from './memory-relay';
 import { ApiError, createHttpClient } from '../../client/src/api/http-client';
 
@@ -17,6 +18,7 @@ export class MemoryServer {
       /^get \/users$/,
       ({ params }) => params.ids.match(/.{8}/g).flatMap((id) => this.users.get(id) ?? []),
     ],
+    ...createGroupRoutes(this.users),
   ];
 
   #clock;

@@ -8,6 +8,7 @@ import { Banner, ErrorBanner } from '../../src/components/ui/banner';
 import { Button } from '../../src/components/ui/button';
 import { Header } from '../../src/components/ui/header';
 import { FormBody, Screen } from '../../src/components/ui/screen';
+import { acceptContact } from '../../src/db/contacts';
 import { useAsyncAction } from '../../src/hooks/use-async-action';
 import { usePhoneNumberInput } from '../../src/hooks/use-phone-number-input';
 import { useAccountContext } from '../../src/hooks/use-runtime';
@@ -15,7 +16,7 @@ import { formatPhoneNumber, getPhoneCountry } from '../../src/utils/phone-number
 
 export default function TypeNumberScreen() {
   const { t } = useTranslation();
-  const { directory, identity } = useAccountContext();
+  const { database, directory, identity } = useAccountContext();
   const input = usePhoneNumberInput({ initialCountry: getPhoneCountry(identity.phoneE164) });
   const [unregisteredNumber, setUnregisteredNumber] = useState();
   const { phoneE164 } = input;
@@ -29,6 +30,7 @@ export default function TypeNumberScreen() {
       setUnregisteredNumber(phoneE164);
       return;
     }
+    await acceptContact(database, userId);
     router.dismissTo('/');
     router.push(`/chats/${userId}`);
   });

@@ -1,7 +1,8 @@
+import { isTrustedContact } from './strangers';
 import { downloadAvatar, fetchProfiles, lookUpUsers, MAX_KEYS_PER_REQUEST } from '../api/users';
 import { DAY_MS } from '../constants/time';
 import { getAvatarImage, saveAvatarImage } from '../db/avatars';
-import { getContact, listContacts, saveContactProfile } from '../db/contacts';
+import { getContact, listContacts, listUnknownUserIds, saveContactProfile } from '../db/contacts';
 import { savePhoneLookups } from '../db/phone-lookups';
 import { applyKeyChange } from '../messaging/key-change';
 import { splitIntoBatches } from '../utils/arrays';
@@ -9,6 +10,8 @@ import { KeyedQueue } from '../utils/keyed-queue';
 
 // A request costs as much as several texts, so names and avatars are refreshed sparingly.
 const MAX_PROFILE_AGE_MS = 7 * DAY_MS;
+// About 10 KB, which arrives within the request timeout at 2.4 kbps.
+const MAX_PROFILES_PER_REQUEST = 64;
 
 /** Fetches other users' profiles, identity keys and avatars into the database. */
 export class Directory {
@@ -23,13 +26,24 @@ export class Directory {
   /** Fetches the profiles of `userIds`, sharing any request that is already in flight. */
   async refreshProfiles(userIds) {
     const newIds = userIds.filter((userId) => !this.#profileRequests.has(userId));
-    for (const batch of splitIntoBatches(newIds, MAX_KEYS_PER_REQUEST)) {
-      const request = fetchProfiles(this.#context.http, batch)
+    // Each batch follows the previous one, so that they do not share a slow link.
+    let request = Promise.resolve();
+    for (const batch of splitIntoBatches(newIds, MAX_PROFILES_PER_REQUEST)) {
+      request = request
+        .then(() => fetchProfiles(this.#context.http, batch))
         .then((profiles) => this.#saveProfiles(profiles))
         .finally(() => batch.forEach((userId) => this.#profileRequests.delete(userId)));
       for (const userId of batch) this.#profileRequests.set(userId, request);
     }
     await Promise.all(userIds.map((userId) => this.#profileRequests.get(userId)));
+  }
+
+  /** Fetches those of `userIds` that are not stored yet, and returns the ids without an account. */
+  async fetchUnknownProfiles(userIds) {
+    const { database, identity } = this.#context;
+    const peerIds = [...new Set(userIds)].filter((userId) => userId !== identity.userId);
+    await this.refreshProfiles(await listUnknownUserIds(database, peerIds));
+    return listUnknownUserIds(database, peerIds);
   }
 
   async refreshStaleProfile(userId) {
@@ -62,12 +76,17 @@ export class Directory {
     return profile?.id;
   }
 
-  /** Returns the WebP bytes of an avatar, downloading each `avatarRef` once. */
+  /**
+   * Returns the WebP bytes of an avatar, downloading each `avatarRef` once. For a stranger or a
+   * blocked contact it downloads nothing and returns null.
+   */
   loadAvatar(userId, avatarRef) {
     const { database, http } = this.#context;
     return this.#avatarQueue.runTask(userId, async () => {
       const storedImage = await getAvatarImage(database, userId, avatarRef);
       if (storedImage) return storedImage;
+      const contact = await getContact(database, userId);
+      if (contact && !isTrustedContact(contact)) return null;
       const image = await downloadAvatar(http, userId);
       await saveAvatarImage(database, userId, avatarRef, image);
       return image;

@@ -8,11 +8,27 @@ export function insertConversation(db, { id, type, title = null }) {
   ]);
 }
 
-/** Returns the conversation, with the peer's contact fields if it is a direct one. */
-export function getConversation(db, id) {
-  return db.getFirst('SELECT * FROM conversations LEFT JOIN contacts ON userId = id WHERE id = ?', [
-    id,
-  ]);
+export function setConversationTitle(db, id, title) {
+  return db.run('UPDATE conversations SET title = ? WHERE id = ?', [title, id]);
+}
+
+/**
+ * Returns a direct conversation with the peer's contact fields, or a group with its `memberCount`
+ * and the user's `ownRole`, which is null for a former member.
+ */
+export async function getConversation(db, id) {
+  const conversation = await db.getFirst(
+    'SELECT * FROM conversations LEFT JOIN contacts ON userId = id WHERE id = ?',
+    [id],
+  );
+  if (conversation?.type !== 'group') return conversation;
+  const membership = await db.getFirst(
+    `SELECT COUNT(*) AS memberCount,
+       MAX(role) FILTER (WHERE userId = (SELECT userId FROM identity)) AS ownRole
+     FROM groupMembers WHERE groupId = ?`,
+    [id],
+  );
+  return { ...conversation, ...membership };
 }
 
 /**
@@ -26,14 +42,24 @@ export async function moveConversationToTop(db, id, now) {
   return sortKey;
 }
 
-/** Returns the rows of the Chats screen: conversations that have a message, latest first. */
+/**
+ * Returns the rows of the Chats screen: conversations that have a message, latest first.
+ * A message is pending until one recipient has it, since a group's last member may take weeks.
+ */
 export async function listConversations(db) {
   const rows = await db.getAll(
     `SELECT c.*, phoneE164, displayName, addressBookName, avatarRef,
        json_object('senderId', m.senderId, 'kind', m.kind, 'body', substr(m.body, 1, 200),
-         'details', json(m.details), 'sentAt', m.sentAt, 'status', m.status) AS lastMessage,
+         'details', json(m.details), 'sentAt', m.sentAt, 'status', m.status,
+         'sender', json((
+           SELECT json_object('phoneE164', phoneE164, 'displayName', displayName,
+             'addressBookName', addressBookName)
+           FROM contacts WHERE userId = m.senderId))) AS lastMessage,
        (SELECT COUNT(*) FROM messages WHERE conversationId = c.id AND isUnread = 1) AS unreadCount,
-       (SELECT COUNT(*) FROM messages WHERE conversationId = c.id AND status IN ('queued', 'sent'))
+       (SELECT COUNT(*) FROM messages WHERE conversationId = c.id AND status IN ('queued', 'sent')
+          AND NOT EXISTS (
+            SELECT 1 FROM deliveries
+            WHERE messageId = messages.id AND deliveries.status IN ('delivered', 'read')))
          AS pendingCount
      FROM conversations c
      JOIN messages m ON m.rowid = (

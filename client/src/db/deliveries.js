@@ -12,6 +12,16 @@ export function listMessageDeliveries(db, messageId) {
   return db.getAll('SELECT * FROM deliveries WHERE messageId = ?', [messageId]);
 }
 
+/** Returns the message's deliveries, with each recipient's contact fields where those are known. */
+export function listMessageRecipients(db, messageId) {
+  return db.getAll(
+    `SELECT peerId AS userId, status, failureReason,
+       phoneE164, displayName, addressBookName, avatarRef
+     FROM deliveries LEFT JOIN contacts ON contacts.userId = peerId WHERE messageId = ?`,
+    [messageId],
+  );
+}
+
 /** Returns one `{ status, failureReason }` for each status that a copy of the message has. */
 export function listDistinctDeliveryStatuses(db, messageId) {
   return db.getAll(

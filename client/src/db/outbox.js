@@ -1,9 +1,11 @@
 export function insertOutboxItem(db, item) {
-  const { peerId, sequence, kind, content, conversationId, messageId = null, createdAt } = item;
+  const { peerId, sequence, kind, content, conversationId, messageId = null } = item;
+  const { createdAt, queuedAt = createdAt } = item;
   return db.run(
-    `INSERT INTO outbox (peerId, sequence, kind, content, conversationId, messageId, createdAt)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [peerId, sequence, kind, content, conversationId, messageId, createdAt],
+    `INSERT INTO outbox
+       (peerId, sequence, kind, content, conversationId, messageId, createdAt, queuedAt)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [peerId, sequence, kind, content, conversationId, messageId, createdAt, queuedAt],
   );
 }
 
@@ -25,6 +27,27 @@ export function countOutboxItems(db, peerId) {
     'SELECT COUNT(*) AS itemCount, COUNT(messageId) AS messageCount FROM outbox WHERE peerId = ?',
     [peerId],
   );
+}
+
+export function listOutboxItemsOfConversation(db, { peerId, conversationId, exceptKinds }) {
+  return db.getAll(
+    `SELECT peerId, sequence, messageId FROM outbox
+     WHERE peerId = ? AND conversationId = ? AND kind NOT IN (SELECT value FROM json_each(?))`,
+    [peerId, conversationId, JSON.stringify(exceptKinds)],
+  );
+}
+
+export function listGroupItemsQueuedBefore(db, time, exceptKinds) {
+  return db.getAll(
+    `SELECT peerId, sequence, messageId FROM outbox
+     WHERE queuedAt < ? AND conversationId IN (SELECT id FROM groupStates)
+       AND kind NOT IN (SELECT value FROM json_each(?))`,
+    [time, JSON.stringify(exceptKinds)],
+  );
+}
+
+export function deleteOutboxItem(db, peerId, sequence) {
+  return db.run('DELETE FROM outbox WHERE peerId = ? AND sequence = ?', [peerId, sequence]);
 }
 
 export function deleteOutboxItems(db, peerId, maxSequence = Number.MAX_SAFE_INTEGER) {

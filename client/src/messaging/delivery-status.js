@@ -5,10 +5,11 @@ import {
   setDeliveryStatus,
 } from '../db/deliveries';
 import { setMessageStatus } from '../db/messages';
-import { deleteOutboxItems, deleteOutboxMessage } from '../db/outbox';
+import { deleteOutboxItem, deleteOutboxItems, deleteOutboxMessage } from '../db/outbox';
 
 const STATUS_ORDER = ['queued', 'sent', 'delivered', 'read'];
 const UNDELIVERED_STATUSES = ['queued', 'sent'];
+const NO_RECIPIENTS_FAILURE = { status: 'failed', failureReason: 'noRecipients' };
 
 /** Sets a message's status to that of its slowest copy. It fails only if every copy has. */
 export async function refreshMessageStatus(tx, messageId) {
@@ -17,7 +18,7 @@ export async function refreshMessageStatus(tx, messageId) {
     copies.some((copy) => copy.status === status),
   );
   const slowestCopy = copies.find((copy) => copy.status === (slowestStatus ?? 'failed'));
-  if (slowestCopy) await setMessageStatus(tx, messageId, slowestCopy);
+  await setMessageStatus(tx, messageId, slowestCopy ?? NO_RECIPIENTS_FAILURE);
 }
 
 /** Advances to `status` the copies that match `{ peerId, conversationId?, maxSequence? }`. */
@@ -49,6 +50,14 @@ export async function failDeliveries(
 export async function abandonOutbox(tx, peerId, failureReason) {
   await failDeliveries(tx, { peerId, failureReason });
   await deleteOutboxItems(tx, peerId);
+}
+
+/** Fails the messages among the outbox rows `items` and drops the others. */
+export async function abandonOutboxItems(tx, items, failureReason) {
+  for (const { peerId, sequence, messageId } of items) {
+    if (messageId) await failDelivery(tx, { messageId, peerId, failureReason });
+    else await deleteOutboxItem(tx, peerId, sequence);
+  }
 }
 
 export async function applyReceipt(tx, peerId, { lastAppliedSequence, lastReadSequence }) {

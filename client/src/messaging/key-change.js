@@ -1,4 +1,5 @@
 import { abandonOutbox } from './delivery-status';
+import { announceSharedGroups } from './groups/member-key-change';
 import { appendSystemMessage } from './history';
 import { insertConversation } from '../db/conversations';
 import { clearDeliverySequences } from '../db/deliveries';
@@ -9,7 +10,8 @@ import { deleteSessions } from '../db/sessions';
  * Reacts to a new identity key of `contact`. Undelivered messages fail and wait for Retry:
  * encrypting them again automatically would let an operator collect them by swapping a key.
  */
-export async function applyKeyChange({ clock, events, outbox }, tx, contact) {
+export async function applyKeyChange(context, tx, contact) {
+  const { clock, events, outbox } = context;
   const peerId = contact.userId;
   await deleteSessions(tx, peerId);
   await abandonOutbox(tx, peerId, 'keyChanged');
@@ -21,6 +23,7 @@ export async function applyKeyChange({ clock, events, outbox }, tx, contact) {
     const notice = { conversationId: peerId, senderId: peerId, details: { type: 'keyChanged' } };
     await appendSystemMessage(tx, notice, clock.now());
   }
+  await announceSharedGroups(context, tx, peerId);
   tx.afterCommit(() => {
     outbox.getPeerState(peerId).resetFailures();
     outbox.resumePeer(peerId);

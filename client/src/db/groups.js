@@ -1,0 +1,62 @@
+// A group's rows outlive its conversation, so deleting the chat keeps the record of having left.
+
+/** Returns `{ id, state, members }` or null. `members` omits those of `state` who have left. */
+export async function getGroup(db, id) {
+  const row = await db.getFirst('SELECT state FROM groupStates WHERE id = ?', [id]);
+  if (!row) return null;
+  const members = await db.getAll(
+    'SELECT userId, role, joinedVersion FROM groupMembers WHERE groupId = ? ORDER BY position',
+    [id],
+  );
+  return { id, state: JSON.parse(row.state), members };
+}
+
+export function saveGroupState(db, state) {
+  return db.run('INSERT OR REPLACE INTO groupStates (id, state) VALUES (?, ?)', [
+    state.groupId,
+    JSON.stringify(state),
+  ]);
+}
+
+/** Returns the groups of which `userId` is a member. */
+export async function listGroupsOfMember(db, userId) {
+  const rows = await db.getAll('SELECT groupId FROM groupMembers WHERE userId = ?', [userId]);
+  return Promise.all(rows.map((row) => getGroup(db, row.groupId)));
+}
+
+/** Returns the members in joining order, with their contact fields where those are known. */
+export function listGroupMemberContacts(db, groupId) {
+  return db.getAll(
+    `SELECT userId, role, phoneE164, displayName, addressBookName, avatarRef
+     FROM groupMembers LEFT JOIN contacts USING (userId) WHERE groupId = ? ORDER BY position`,
+    [groupId],
+  );
+}
+
+/** Records that `userId` has ended the membership that began at `joinedVersion`. */
+export function saveGroupDeparture(db, { groupId, userId, joinedVersion }) {
+  return db.run(
+    `INSERT INTO groupDepartures (groupId, userId, joinedVersion) VALUES (?, ?, ?)
+     ON CONFLICT DO UPDATE SET joinedVersion = MAX(joinedVersion, excluded.joinedVersion)`,
+    [groupId, userId, joinedVersion],
+  );
+}
+
+export function getGroupDeparture(db, groupId, userId) {
+  return db.getFirst('SELECT * FROM groupDepartures WHERE groupId = ? AND userId = ?', [
+    groupId,
+    userId,
+  ]);
+}
+
+/** Returns the ids of the groups with an unverified or missing state, change or profile. */
+export async function listUnsettledGroupIds(db) {
+  const rows = await db.getAll(
+    `SELECT groupId FROM heldGroupItems
+     UNION SELECT groupId FROM groupStateSources WHERE requestedAt IS NULL
+     UNION SELECT groupId FROM pendingGroupChanges WHERE errorCode IS NULL
+     UNION SELECT groupId FROM groupMembers
+       WHERE userId NOT IN (SELECT userId FROM contacts UNION SELECT userId FROM identity)`,
+  );
+  return rows.map((row) => row.groupId);
+}

@@ -1,0 +1,23 @@
+import { Mutex } from 'async-mutex';
+
+import { yieldToEventLoop } from '../utils/clock';
+
+/**
+ * Runs each received handshake message in a task of its own. One takes 40 to 100 ms on Hermes, and
+ * a group's members answer together.
+ */
+export class HandshakeQueue {
+  #clock;
+  #mutex = new Mutex();
+
+  constructor({ clock }) {
+    this.#clock = clock;
+  }
+
+  runStep(step) {
+    return this.#mutex.runExclusive(async () => {
+      await yieldToEventLoop(this.#clock);
+      return step();
+    });
+  }
+}
