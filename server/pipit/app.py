@@ -11,6 +11,7 @@ from pipit.credit.router import router as credit_router
 from pipit.database import create_database_engine, create_session_factory
 from pipit.errors import ErrorResponse, register_error_handlers
 from pipit.gateways import Gateways
+from pipit.groups.router import router as groups_router
 from pipit.jobs import run_scheduler
 from pipit.metrics import MetricsMiddleware
 from pipit.pstn.router import router as pstn_router
@@ -63,6 +64,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.include_router(health.router)
     app.include_router(auth_router)
     app.include_router(users_router)
+    app.include_router(groups_router)
     app.include_router(credit_router)
     app.include_router(pstn_router)
     app.router.routes.append(WebSocketRoute("/socket.io/", relay.asgi_app))

@@ -4,6 +4,11 @@ import { DAY_MS, SECOND_MS } from '../constants/time';
 export const ItemKind = {
   MESSAGE: 0,
   READ: 1,
+  GROUP_STATE: 2,
+  GROUP_DELTA: 3,
+  GROUP_STATE_REQUEST: 4,
+  GROUP_VERSION: 5,
+  GROUP_LEAVE: 6,
   MISSED_CALL: 8,
 };
 

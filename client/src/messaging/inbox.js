@@ -81,9 +81,11 @@ export class Inbox {
   }
 
   async #acceptInitiation(peerId, envelope) {
-    const { database, directory, sessions } = this.#context;
+    const { database, directory, handshakes, sessions } = this.#context;
     const acceptWithStoredKey = () =>
-      database.runInTransaction((tx) => sessions.acceptInitiation(tx, peerId, envelope));
+      handshakes.runStep(() =>
+        database.runInTransaction((tx) => sessions.acceptInitiation(tx, peerId, envelope)),
+      );
     const response = await acceptWithStoredKey();
     if (response) return response;
     await directory.refreshProfiles([peerId]);
@@ -99,7 +101,7 @@ export class Inbox {
     const position = await getInboundPosition(tx, peerId);
     for (const item of decodeItems(plaintext, clock.now())) {
       if (item.sequence <= position.lastAppliedSequence) continue;
-      await this.#applyItem(tx, { ...item, peerId });
+      await this.applyItem(tx, { ...item, peerId });
       position.lastAppliedSequence = item.sequence;
       if (visibility.isConversationVisible(peerId)) position.lastReadSequence = item.sequence;
     }
@@ -107,7 +109,8 @@ export class Inbox {
     return sessions.encryptEnvelope(tx, address, EnvelopeType.RECEIPT, encodeReceipt(position));
   }
 
-  async #applyItem(tx, item) {
+  /** Passes `item` to the handler of its kind. Groups call this again for an item that they held. */
+  async applyItem(tx, item) {
     const isExempt = this.#kindsExemptFromBlocking.has(item.kind);
     if (!isExempt && (await wasSentWhileBlocked(tx, item, this.#context.clock.now()))) return;
     try {

@@ -1,4 +1,6 @@
 import { ItemKind } from './constants';
+import { attachGroups } from './groups';
+import { HandshakeQueue } from './handshake-queue';
 import { Inbox } from './inbox';
 import { applyMessageItem } from './incoming-messages';
 import { Outbox } from './outbox';
@@ -6,13 +8,15 @@ import { applyReadItem } from './read-positions';
 import { SessionStore } from './session-store';
 import { Visibility } from './visibility';
 
-/** Adds `visibility`, `sessions`, `outbox` and `inbox` to `context`. */
+/** Adds `visibility`, `sessions`, `handshakes`, `outbox`, `inbox` and `groups` to `context`. */
 export function attachMessaging(context) {
   context.visibility = new Visibility();
   context.sessions = new SessionStore(context);
+  context.handshakes = new HandshakeQueue(context);
   context.outbox = new Outbox(context);
   context.inbox = new Inbox(context);
   context.inbox.registerItemHandler(ItemKind.MESSAGE, applyMessageItem);
   context.inbox.registerItemHandler(ItemKind.READ, applyReadItem);
+  attachGroups(context);
   context.events.on('stop', () => context.outbox.cancelTimers());
 }

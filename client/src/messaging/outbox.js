@@ -39,8 +39,9 @@ export class Outbox {
   async enqueueItem(tx, peerId, { scope = null, fields, ...item }) {
     const sequence = await allocateSequence(tx, peerId);
     const content = encodeItemContent(scope, fields);
-    const createdAt = item.createdAt ?? this.#context.clock.now();
-    await insertOutboxItem(tx, { ...item, peerId, sequence, content, createdAt });
+    const queuedAt = this.#context.clock.now();
+    const createdAt = item.createdAt ?? queuedAt;
+    await insertOutboxItem(tx, { ...item, peerId, sequence, content, createdAt, queuedAt });
     tx.afterCommit(() => {
       if (item.messageId) this.#handleMessageBehindEnvelope(peerId);
       this.#scheduleSend(peerId);

@@ -5,12 +5,13 @@ import { decodeReceipt } from './item-codec';
 import { EnvelopeType, getEnvelopeType } from '../crypto/envelope';
 import { getBackoffMs } from '../utils/backoff';
 
-async function handleResponse({ database, sessions, outbox, events }, peerId, envelope) {
+async function handleResponse(context, peerId, envelope) {
+  const { database, events, handshakes, outbox, sessions } = context;
   const peer = outbox.getPeerState(peerId);
   const { handshake } = peer;
   if (!handshake) return;
-  const isAccepted = await database.runInTransaction((tx) =>
-    sessions.acceptResponse(tx, peerId, handshake, envelope),
+  const isAccepted = await handshakes.runStep(() =>
+    database.runInTransaction((tx) => sessions.acceptResponse(tx, peerId, handshake, envelope)),
   );
   if (!isAccepted) return;
   // Accepting a replay of this response would restart the chains and reuse their keys.
