@@ -5,9 +5,11 @@ from fastapi import APIRouter, Body, Query, Response
 from limits import RateLimitItemPerDay
 
 from pipit.auth.dependencies import CurrentUserDep
-from pipit.dependencies import RateLimiterDep, SessionDep, SettingsDep
+from pipit.blobs.router import BlobStorageDep
+from pipit.dependencies import RateLimiterDep, SessionDep, SettingsDep, SocketRouterDep
 from pipit.schemas import UserId
 from pipit.users import service
+from pipit.users.deletion import delete_user
 from pipit.users.models import User
 from pipit.users.schemas import Profile, ProfileUpdate, PushTokenUpdate
 
@@ -71,6 +73,19 @@ async def update_profile(body: ProfileUpdate, user: CurrentUserDep, session: Ses
     user.display_name = body.display_name
     await session.commit()
     return user
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(
+    user: CurrentUserDep,
+    session: SessionDep,
+    settings: SettingsDep,
+    storage: BlobStorageDep,
+    socket_router: SocketRouterDep,
+) -> None:
+    """Delete the account with its uploads and credit, and close its socket."""
+    await delete_user(session, storage, user, settings.secret_key)
+    await socket_router.disconnect_user(user.id)
 
 
 @router.put("/me/avatar", status_code=204)
