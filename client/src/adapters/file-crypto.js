@@ -25,7 +25,8 @@ export const fileCrypto = {
     const key = await AESEncryptionKey.import(keyBytes);
     const sealed = AESSealedData.fromParts(nonce, ciphertext, TAG_BYTES);
     try {
-      return await aesDecryptAsync(sealed, key);
+      // Android returns its whole output buffer, which a provider may size to include the tag.
+      return (await aesDecryptAsync(sealed, key)).slice(0, ciphertext.length - TAG_BYTES);
     } finally {
       sealed.release();
     }

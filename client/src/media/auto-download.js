@@ -1,8 +1,9 @@
+import { isTrustedSender } from '../contacts/strangers';
 import { isMeteredNetwork } from '../utils/metered-network';
 
-const DATA_SAVER_MAX_BYTES = 1_000_000;
+export const DATA_SAVER_MAX_BYTES = 1_000_000;
 
-function getMaxAutoDownloadBytes(network, settings) {
+export function getMaxAutoDownloadBytes(network, settings) {
   const [isEnabled, maxBytes] = isMeteredNetwork(network, settings)
     ? [settings.autoDownloadCellular, settings.autoDownloadCellularMaxBytes]
     : [settings.autoDownloadWifi, settings.autoDownloadWifiMaxBytes];
@@ -19,5 +20,6 @@ export async function decideAutoDownload(context, attachment) {
   const { network } = context;
   const settings = context.getSettings();
   if (attachment.sizeBytes > getMaxAutoDownloadBytes(network, settings)) return 'wait';
+  if (!(await isTrustedSender(context.database, attachment))) return 'wait';
   return network.isCostUnknown && settings.treatWifiAsMetered === null ? 'ask' : 'download';
 }

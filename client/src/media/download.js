@@ -67,6 +67,8 @@ async function downloadChunk({ adapters, http }, attachment, chunkIndex, options
   }
   await files.deleteFile(partialPath);
   const chunk = await decryptChunk(adapters, attachment, chunkIndex, ciphertext);
+  // A write after sign-out would outlive the erasure.
+  if (signal.aborted) throw new MediaError('cancelled');
   await files.writeBytes(attachment.localPath, chunkIndex * CHUNK_BYTES, chunk);
 }
 

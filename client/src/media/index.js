@@ -10,7 +10,8 @@ export function attachMedia(context) {
   let networkType = null;
 
   function handleDatabaseChange(tables) {
-    if (tables.has('attachments')) {
+    // Accepting a stranger allows their auto-downloads.
+    if (tables.has('attachments') || tables.has('contacts')) {
       transfers.refreshTransfers();
     } else if (tables.has('messages') || tables.has('conversations')) {
       // A deletion that cascades to attachments is not listed in `tables`.

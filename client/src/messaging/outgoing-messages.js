@@ -6,6 +6,7 @@ import { encodeMessageFields } from './message-codec';
 import { generateMessageId } from './message-id';
 import { MESSAGE_TEXT_LIMIT } from '../constants/limits';
 import { getAttachment, updateAttachment } from '../db/attachments';
+import { acceptContact } from '../db/contacts';
 import { listMessageDeliveries, saveQueuedDelivery } from '../db/deliveries';
 import { getMessage, setMessageStatus } from '../db/messages';
 import { isWithinLimit } from '../utils/text';
@@ -16,7 +17,9 @@ export function normalizeMessageText(text) {
 }
 
 /** Stores `{ conversationId, kind, body?, details? }` as a queued message, without sending it. */
-export function saveOutgoingMessage({ identity, clock }, tx, content) {
+export async function saveOutgoingMessage({ identity, clock }, tx, content) {
+  // Writing in a direct conversation accepts its peer. A group's id matches no contact.
+  await acceptContact(tx, content.conversationId);
   const message = {
     ...generateMessageId(),
     ...content,
