@@ -13,7 +13,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: require.resolve('./assets/icon.png'),
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { UIBackgroundModes: ['audio'] } },
   android: {
     package: APPLICATION_ID,
     // Restoring a backup would roll the key chains back, and a cloud copy would expose content.
@@ -22,6 +22,7 @@ module.exports = {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
       backgroundColor: light['primary-container'],
     },
+    permissions: ['android.permission.USE_FULL_SCREEN_INTENT', 'android.permission.VIBRATE'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
@@ -30,6 +31,11 @@ module.exports = {
   plugins: [
     'expo-router',
     'expo-localization',
+    '@config-plugins/react-native-webrtc',
+    [
+      'react-native-notify-kit',
+      { android: { foregroundService: { types: ['remoteMessaging', 'microphone'] } } },
+    ],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

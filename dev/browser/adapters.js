@@ -9,6 +9,8 @@ import { addressBook } from './address-book';
 import { database } from './database';
 import { network } from './network';
 import { overrides } from './overrides';
+import { webRtc } from './web-rtc';
+import { FakeCallAudio, FakeForegroundService } from '../fakes/call-devices';
 
 /** The browser preview's stand-ins. Neither its database nor its keys are encrypted at rest. */
 export function createAdapters() {
@@ -16,9 +18,11 @@ export function createAdapters() {
     apiUrl: overrides.apiUrl ?? getDevServerUrl(window.location.hostname),
     addressBook,
     appState,
+    callAudio: new FakeCallAudio(),
     clock: systemClock,
     createHttpClient,
     database,
+    foregroundService: new FakeForegroundService(),
     network,
     openRelaySocket,
     reportError: (error) => window.reportError(error),
@@ -28,5 +32,6 @@ export function createAdapters() {
       setColorScheme: (scheme) => (document.documentElement.style.colorScheme = scheme ?? ''),
       shareText: (text) => window.alert(`A phone opens the share sheet with: ${text}`),
     },
+    webRtc,
   };
 }

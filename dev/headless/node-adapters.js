@@ -1,6 +1,8 @@
 import { ObservableValue } from './observable-value';
 import { SecureStore } from './secure-store';
 import { SqliteStorage } from './sqlite-storage';
+import { FakeWebRtc } from './web-rtc';
+import { FakeCallAudio, FakeForegroundService } from '../fakes/call-devices';
 import { createHttpClient } from '../../client/src/api/http-client';
 import { openRelaySocket } from '../../client/src/sockets/relay-socket';
 import { systemClock } from '../../client/src/utils/clock';
@@ -14,13 +16,16 @@ export function createNodeAdapters({ apiUrl, dataDirectory, agent }) {
     apiUrl,
     addressBook: { hasPermission: async () => false },
     appState: new ObservableValue(true),
+    callAudio: new FakeCallAudio(),
     clock: systemClock,
     createHttpClient: (options) =>
       createHttpClient({ ...options, httpsAgent: agent, proxy: false }),
     database: new SqliteStorage(dataDirectory && `${dataDirectory}/pipit.db`),
+    foregroundService: new FakeForegroundService(),
     network: new ObservableValue({ isConnected: true, type: 'wifi', isExpensive: false }),
     openRelaySocket: (options) => openRelaySocket({ ...options, agent }),
     reportError: (error) => console.error(error),
     secureStore: new SecureStore(dataDirectory && `${dataDirectory}/secure-store.json`),
+    webRtc: new FakeWebRtc(),
   };
 }

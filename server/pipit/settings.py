@@ -1,6 +1,8 @@
 """Configuration, read from environment variables and validated at start-up."""
 
-from pydantic import Field, PositiveInt, SecretStr
+from typing import Self
+
+from pydantic import Field, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -35,3 +37,14 @@ class Settings(CreditSettings):
     relay_events_per_second: float = Field(default=200, gt=0)
     relay_request_interval_seconds: float = Field(default=1, gt=0)
     relay_push_interval_seconds: float = Field(default=10, gt=0)
+
+    turn_urls: str | None = Field(
+        default=None, pattern=r"^[ ,]*(turns?:[\w.:\[\]-]+(\?transport=(udp|tcp))?([ ,]+|$))+$"
+    )
+    turn_secret: SecretStr | None = Field(default=None, min_length=32)
+
+    @model_validator(mode="after")
+    def validate_turn_settings(self) -> Self:
+        if (self.turn_urls is None) != (self.turn_secret is None):
+            raise ValueError("TURN_URLS and TURN_SECRET must be set together")
+        return self

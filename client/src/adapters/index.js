@@ -1,5 +1,8 @@
 import { addressBook } from './address-book';
 import { appState } from './app-state';
+import { callAudio } from './call-audio';
+import { foregroundService } from './foreground-service';
+import { webRtc } from './web-rtc';
 import { createErrorReporter } from './crash-reports';
 import { database } from './database';
 import { network } from './network';
@@ -15,13 +18,16 @@ export function createNativeAdapters(apiUrl) {
     apiUrl,
     addressBook,
     appState,
+    callAudio,
     clock: systemClock,
     createHttpClient,
     database,
+    foregroundService,
     network,
     openRelaySocket,
     reportError: createErrorReporter(network),
     secureStore,
     system,
+    webRtc,
   };
 }

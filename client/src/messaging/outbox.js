@@ -111,9 +111,8 @@ export class Outbox {
   async #buildEntry(peerId) {
     const { database, sessions, clock } = this.#context;
     const peer = this.getPeerState(peerId);
-    const { needsHandshake } = peer;
     const next = await database.runInTransaction((tx) =>
-      buildNextEnvelope(tx, { sessions, peerId, needsHandshake, now: clock.now() }),
+      buildNextEnvelope(tx, { sessions, peerId, peer, now: clock.now() }),
     );
     if (!next || !this.#canSend(peerId)) return null;
     const shouldPush = this.#startAwaitingReply(peerId, next.hasMessage);

@@ -19,6 +19,7 @@ const EVENT_NAMES = [
   'call:ice',
   'call:end',
   'pstn:state',
+  'call:turn',
 ];
 
 function convertToFields({ type, id = null, data = null }) {
