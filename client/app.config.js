@@ -46,6 +46,19 @@ module.exports = {
     ],
     ['expo-image-picker', { photosPermission: 'Pipit uses only the photos that you choose.' }],
     [
+      'expo-camera',
+      {
+        cameraPermission: 'Pipit uses the camera for photos, videos, video calls and safety codes.',
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        savePhotosPermission: 'Pipit saves only the photos and videos that you choose.',
+        granularPermissions: [],
+      },
+    ],
+    [
       'expo-splash-screen',
       {
         image: require.resolve('./assets/splash-icon.png'),

@@ -8,6 +8,13 @@ export async function startRuntime(createAdapters) {
   const store = await createPersistedStore();
   const account = new Account({ adapters, getSettings: () => store.getState().settings });
   bindAccountToStore(account, store);
+  // Auto-downloads follow the settings.
+  let { settings } = store.getState();
+  store.subscribe(() => {
+    if (store.getState().settings === settings) return;
+    settings = store.getState().settings;
+    account.context?.transfers.refreshTransfers();
+  });
   try {
     await account.open();
   } catch (error) {

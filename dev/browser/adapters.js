@@ -7,7 +7,10 @@ import { systemClock } from '../../client/src/utils/clock';
 import { getDevServerUrl } from '../server-url';
 import { addressBook } from './address-book';
 import { database } from './database';
+import { fileExport, files, temporaryFiles } from './files';
+import { mediaCodec } from './media-codec';
 import { network } from './network';
+import { fileCrypto } from '../web-file-crypto';
 import { overrides } from './overrides';
 import { webRtc } from './web-rtc';
 import { FakeCallAudio, FakeForegroundService } from '../fakes/call-devices';
@@ -22,11 +25,16 @@ export function createAdapters() {
     clock: systemClock,
     createHttpClient,
     database,
+    fileCrypto,
+    fileExport,
+    files,
+    mediaCodec,
     foregroundService: new FakeForegroundService(),
     network,
     openRelaySocket,
     reportError: (error) => window.reportError(error),
     secureStore: window.localStorage,
+    temporaryFiles,
     system: {
       openSettings: () => window.alert('A phone opens the system settings here.'),
       setColorScheme: (scheme) => (document.documentElement.style.colorScheme = scheme ?? ''),

@@ -1,3 +1,4 @@
+import { DiskFileStorage, MemoryFileStorage } from './file-storage';
 import { ObservableValue } from './observable-value';
 import { SecureStore } from './secure-store';
 import { SqliteStorage } from './sqlite-storage';
@@ -6,6 +7,7 @@ import { FakeCallAudio, FakeForegroundService } from '../fakes/call-devices';
 import { createHttpClient } from '../../client/src/api/http-client';
 import { openRelaySocket } from '../../client/src/sockets/relay-socket';
 import { systemClock } from '../../client/src/utils/clock';
+import { fileCrypto } from '../web-file-crypto';
 
 /**
  * Returns the adapters of a headless phone. Its data is in `dataDirectory`, or else in memory.
@@ -22,6 +24,10 @@ export function createNodeAdapters({ apiUrl, dataDirectory, agent }) {
       createHttpClient({ ...options, httpsAgent: agent, proxy: false }),
     database: new SqliteStorage(dataDirectory && `${dataDirectory}/pipit.db`),
     foregroundService: new FakeForegroundService(),
+    fileCrypto,
+    files: dataDirectory
+      ? new DiskFileStorage(`${dataDirectory}/attachments`)
+      : new MemoryFileStorage(),
     network: new ObservableValue({ isConnected: true, type: 'wifi', isExpensive: false }),
     openRelaySocket: (options) => openRelaySocket({ ...options, agent }),
     reportError: (error) => console.error(error),

@@ -4,6 +4,8 @@ import argparse
 import contextlib
 import signal
 import sys
+import tempfile
+from pathlib import Path
 
 import psycopg
 import uvicorn
@@ -12,6 +14,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 from sqlalchemy import make_url
 
+from dev.blobs import router as blobs_router
 from dev.database import create_temporary_database, get_database_url, prepare_database
 from dev.dial_out import add_dev_dial_out_gateways, load_sample_rates
 from dev.fakes import FakePushGateway, FakeSmsGateway
@@ -37,6 +40,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
     gateways = add_dev_dial_out_gateways(Gateways(sms=sms, push=FakePushGateway()))
     app = create_app(settings, gateways)
     app.include_router(create_sms_router(sms))
+    app.include_router(blobs_router)
     # The browser preview is served from the bundler's origin.
     app.add_middleware(
         CORSMiddleware,
@@ -74,6 +78,9 @@ def main() -> None:
             )
         print(f"Using the database {make_url(database_url)}", flush=True)
         settings = DevSettings(database_url=database_url)
+        if arguments.temporary:
+            settings.blob_directory = Path(stack.enter_context(tempfile.TemporaryDirectory()))
+        print(f"Storing blobs in {settings.blob_directory.resolve()}", flush=True)
         load_sample_rates(settings)
         config = create_uvicorn_config(
             create_dev_app(settings), settings, ssl_certfile=arguments.certificate

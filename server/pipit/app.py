@@ -6,6 +6,7 @@ from starlette.routing import WebSocketRoute
 
 from pipit import health
 from pipit.auth.router import router as auth_router
+from pipit.blobs.router import router as blobs_router
 from pipit.body_limit import BodyLimitMiddleware
 from pipit.credit.router import router as credit_router
 from pipit.database import create_database_engine, create_session_factory
@@ -64,6 +65,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.include_router(health.router)
     app.include_router(auth_router)
     app.include_router(users_router)
+    app.include_router(blobs_router)
     app.include_router(groups_router)
     app.include_router(credit_router)
     app.include_router(pstn_router)

@@ -1,5 +1,6 @@
 """Configuration, read from environment variables and validated at start-up."""
 
+from pathlib import Path
 from typing import Self
 
 from pydantic import Field, PositiveInt, SecretStr, model_validator
@@ -31,6 +32,10 @@ class Settings(CreditSettings):
     code_requests_per_day: int = Field(default=2_000, gt=0)
     sms_countries: str | None = Field(default=None, pattern=r"^[ ,]*(([A-Za-z]{2}|001)\b[ ,]*)+$")
     lookups_per_user_per_day: int = Field(default=50_000, gt=0)
+
+    blob_directory: Path = Path(".data/blobs")
+    blob_quota_bytes: int = Field(default=2_000_000_000, gt=0)
+    blob_min_free_bytes: int = Field(default=500_000_000, ge=0)
 
     relay_authentication_timeout_seconds: float = Field(default=60, gt=0)
     relay_reply_timeout_seconds: float = Field(default=45, gt=0)

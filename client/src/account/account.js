@@ -154,6 +154,8 @@ export class Account extends EventEmitter {
     this.#authorization = {};
     await deleteCredentials(secureStore);
     await this.#database.close();
+    // Before the database, whose identity makes `open` repeat an interrupted erasure.
+    await this.#adapters.files.deleteAllFiles();
     await database.deleteDatabase();
     this.#database = await openDatabase(await database.openDriver());
     this.emit('erased');

@@ -3,6 +3,7 @@ import EventEmitter from 'eventemitter3';
 import { attachCalls } from '../calls';
 import { Directory } from '../contacts/directory';
 import { attachStrangerMatching } from '../contacts/strangers';
+import { attachMedia } from '../media';
 import { attachMessaging } from '../messaging';
 import { attachConnectivity } from './connectivity';
 import { TaskRunner } from './task-runner';
@@ -31,6 +32,7 @@ export function startContext({ adapters, database, http, identity, getToken, get
   };
   context.directory = new Directory(context);
   attachMessaging(context);
+  attachMedia(context);
   attachStrangerMatching(context);
   attachCalls(context);
   // Last, so that every service is subscribed before the socket opens.

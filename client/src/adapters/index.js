@@ -5,6 +5,10 @@ import { foregroundService } from './foreground-service';
 import { webRtc } from './web-rtc';
 import { createErrorReporter } from './crash-reports';
 import { database } from './database';
+import { fileCrypto } from './file-crypto';
+import { fileExport } from './file-export';
+import { files, temporaryFiles } from './files';
+import { mediaCodec } from './media-codec';
 import { network } from './network';
 import { secureStore } from './secure-store';
 import { system } from './system';
@@ -22,12 +26,17 @@ export function createNativeAdapters(apiUrl) {
     clock: systemClock,
     createHttpClient,
     database,
+    fileCrypto,
+    fileExport,
+    files,
+    mediaCodec,
     foregroundService,
     network,
     openRelaySocket,
     reportError: createErrorReporter(network),
     secureStore,
     system,
+    temporaryFiles,
     webRtc,
   };
 }

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 
 // On iOS the reachability check would request a Google URL every minute.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -12,6 +13,8 @@ export const network = {
         isConnected: isConnected !== false,
         type,
         isExpensive: details?.isConnectionExpensive ?? true,
+        // iOS reports every Wi-Fi as free, also a hotspot or a satellite terminal.
+        isCostUnknown: Platform.OS === 'ios' && type === 'wifi',
       }),
     );
   },

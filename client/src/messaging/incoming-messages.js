@@ -2,6 +2,7 @@ import { resolveConversationId } from './addressing';
 import { appendMessage } from './history';
 import { decodeMessageFields } from './message-codec';
 import { getMessageByWireId } from '../db/messages';
+import { saveIncomingAttachment } from '../media/download';
 
 async function saveIncomingMessage(context, tx, item, content) {
   const conversationId = await resolveConversationId(context, tx, item);
@@ -12,6 +13,7 @@ async function saveIncomingMessage(context, tx, item, content) {
     { ...content, conversationId, senderId: item.peerId, sentAt: item.sentAt, isUnread },
     context.clock.now(),
   );
+  if (message.attachment) await saveIncomingAttachment(tx, message);
   tx.afterCommit(() => context.events.emit('messageReceived', message));
 }
 

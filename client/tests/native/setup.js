@@ -1,5 +1,6 @@
 // Replaces the native halves of libraries, so that the production adapters run under Jest.
 import 'react-native-gesture-handler/jestSetup';
+import './mocks/media';
 import './mocks/calls';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
