@@ -4,25 +4,22 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 
 import { NavigationTheme } from '../src/components/app/navigation-theme';
-import { ThemeScope } from '../src/components/ui/theme';
 
 export default function RootLayout() {
   const isSignedIn = useSelector((state) => state.account.isSignedIn);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <ThemeScope>
-          <NavigationTheme>
-            <Stack screenOptions={{ headerShown: false }}>
-              <Stack.Protected guard={isSignedIn}>
-                <Stack.Screen name="(main)" />
-              </Stack.Protected>
-              <Stack.Protected guard={!isSignedIn}>
-                <Stack.Screen name="(auth)" />
-              </Stack.Protected>
-            </Stack>
-          </NavigationTheme>
-        </ThemeScope>
+        <NavigationTheme>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(main)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+          </Stack>
+        </NavigationTheme>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

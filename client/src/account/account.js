@@ -9,7 +9,9 @@ import {
   saveAuthorization,
   saveKeyPair,
 } from './credentials';
+import { prepareAccountDeletion } from './deletion';
 import { renewToken, requestCode, revokeToken, verifyCode } from '../api/auth';
+import { deleteOwnAccount } from '../api/users';
 import { DAY_MS, SECOND_MS } from '../constants/time';
 import { generateKeyPair } from '../crypto/keys';
 import { openDatabase } from '../db/database';
@@ -32,6 +34,7 @@ export class Account extends EventEmitter {
   #getSettings;
   #http;
   #database = null;
+  #hasRequestedDeletion = false;
   #authorization = {};
 
   constructor({ adapters, getSettings }) {
@@ -96,11 +99,25 @@ export class Account extends EventEmitter {
   async signOut() {
     this.context.connection.removeAllListeners('unauthorized');
     await this.context.tasks.run(() => revokeToken(this.#http, SIGN_OUT_TIMEOUT_MS));
+    await this.#stopAndErase();
+  }
+
+  /** Deletes the account on the server, and only then erases the user's data. */
+  async deleteAccount() {
+    await prepareAccountDeletion(this.context);
+    this.#hasRequestedDeletion = true;
+    await deleteOwnAccount(this.#http);
+    // The relay's refusal of the token can overtake the response.
+    if (this.context) await this.#stopAndErase();
+  }
+
+  async #stopAndErase() {
     this.#stopContext();
     await this.#eraseData();
   }
 
   #startContext() {
+    this.#hasRequestedDeletion = false;
     this.context = startContext({
       adapters: this.#adapters,
       database: this.#database,
@@ -123,6 +140,11 @@ export class Account extends EventEmitter {
   }
 
   async #handleRefusedToken(refusalCode) {
+    if (this.#hasRequestedDeletion && refusalCode === 'token_invalid') {
+      // The account is deleted, although the response has not arrived.
+      await this.#stopAndErase();
+      return;
+    }
     this.#authorization = { refusalCode };
     this.#stopContext();
     await saveAuthorization(this.#adapters.secureStore, this.#authorization);

@@ -1,11 +1,11 @@
+import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { formatPhoneNumber } from '../../utils/phone-number';
+import { ProfileSummary } from '../profile/profile-summary';
 import { Logo } from '../ui/artwork';
-import { Avatar } from '../ui/avatar';
 import { Icon } from '../ui/icon';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
@@ -33,27 +33,26 @@ function DrawerLink({ icon, label, isSelected = false, trailing, onPress }) {
 
 export function DrawerContent({ navigation }) {
   const { t } = useTranslation();
-  const { userId, phoneE164 } = useSelector((state) => state.account);
-  const { displayName, avatarRef } = useSelector((state) => state.profile);
+
+  function openScreen(href) {
+    navigation.closeDrawer();
+    router.navigate(href);
+  }
+
   return (
     <Screen className="bg-surface">
       <ScrollView contentContainerClassName="gap-1 px-4 pt-5">
-        <View className="mb-4 flex-row items-center gap-3">
-          <Avatar id={userId} name={displayName} avatarRef={avatarRef} size={60} />
-          <View className="flex-1">
-            <Text variant="title" numberOfLines={1}>
-              {displayName}
-            </Text>
-            <Text variant="small" color="text-muted">
-              {formatPhoneNumber(phoneE164)}
-            </Text>
-          </View>
-        </View>
+        <ProfileSummary className="mb-4" />
         <DrawerLink
           isSelected
           icon={MessageCircle}
           label={t('chats.title')}
           onPress={() => navigation.closeDrawer()}
+        />
+        <DrawerLink
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => openScreen('/settings')}
         />
       </ScrollView>
       <View className="flex-row items-center gap-2.5 px-6 py-4">

@@ -7,6 +7,7 @@ import { Touchable } from './touchable';
 import { useFormat } from '../../hooks/use-format';
 
 const TONES = {
+  data: { fill: 'bg-data-container', accent: 'on-data-container' },
   info: { fill: 'bg-primary-container', accent: 'on-primary-container' },
   warning: { fill: 'bg-warning-container', accent: 'on-warning-container' },
   error: { fill: 'bg-error-container', accent: 'error' },

@@ -5,6 +5,8 @@ import { StatusBanners } from '../../../../src/components/app/status-banners';
 import { Composer } from '../../../../src/components/chat/composer';
 import { ConversationHeader } from '../../../../src/components/chat/conversation-header';
 import { MessageList } from '../../../../src/components/chat/message-list';
+import { BlockedNotice } from '../../../../src/components/privacy/blocked-notice';
+import { StrangerNotice } from '../../../../src/components/privacy/stranger-notice';
 import { Screen } from '../../../../src/components/ui/screen';
 import { useConversation, useConversationVisibility } from '../../../../src/hooks/use-conversation';
 
@@ -19,9 +21,14 @@ export default function ConversationScreen() {
       <ConversationHeader conversation={conversation} />
       <View className="flex-1 bg-background-chat">
         <StatusBanners className="mx-3 mt-2" />
+        <StrangerNotice conversation={conversation} />
         <MessageList conversation={conversation} />
       </View>
-      <Composer conversation={conversation} />
+      {conversation.blockedAt ? (
+        <BlockedNotice contact={conversation} />
+      ) : (
+        <Composer conversation={conversation} />
+      )}
     </Screen>
   );
 }
