@@ -1,0 +1,17 @@
+export function insertVoiceDraft(db, { id, conversationId, mime, durationMs, waveform, bytes }) {
+  return db.run(
+    `INSERT INTO voiceDrafts (id, conversationId, mime, durationMs, waveform, bytes)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [id, conversationId, mime, durationMs, waveform, bytes],
+  );
+}
+
+export function getVoiceDraft(db, conversationId) {
+  return db.getFirst('SELECT * FROM voiceDrafts WHERE conversationId = ? ORDER BY rowid LIMIT 1', [
+    conversationId,
+  ]);
+}
+
+export function deleteVoiceDraft(db, id) {
+  return db.run('DELETE FROM voiceDrafts WHERE id = ?', [id]);
+}
