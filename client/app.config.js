@@ -2,6 +2,7 @@ const { version } = require('./package.json');
 const { light, dark } = require('./src/constants/colors.json');
 
 const APPLICATION_ID = 'app.pipit.messenger';
+const { ANDROID_MAPS_API_KEY } = process.env;
 
 // Paths are absolute, because dev/ builds the same app from another directory.
 module.exports = {
@@ -28,8 +29,26 @@ module.exports = {
       'android.permission.WRITE_CONTACTS',
     ],
   },
+  extra: { hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
   plugins: [
     'expo-router',
+    [
+      'expo-audio',
+      {
+        microphonePermission: 'Pipit uses the microphone for voice messages, videos and calls.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Pipit shares your location only when you send it.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
     'expo-localization',
     '@config-plugins/react-native-webrtc',
     [

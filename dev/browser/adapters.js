@@ -6,7 +6,10 @@ import { openRelaySocket } from '../../client/src/sockets/relay-socket';
 import { systemClock } from '../../client/src/utils/clock';
 import { getDevServerUrl } from '../server-url';
 import { addressBook } from './address-book';
+import { audio } from './audio';
 import { database } from './database';
+import { location } from './location';
+import { maps } from './maps';
 import { fileExport, files, temporaryFiles } from './files';
 import { mediaCodec } from './media-codec';
 import { network } from './network';
@@ -21,6 +24,7 @@ export function createAdapters() {
     apiUrl: overrides.apiUrl ?? getDevServerUrl(window.location.hostname),
     addressBook,
     appState,
+    audio,
     callAudio: new FakeCallAudio(),
     clock: systemClock,
     createHttpClient,
@@ -30,6 +34,8 @@ export function createAdapters() {
     files,
     mediaCodec,
     foregroundService: new FakeForegroundService(),
+    location,
+    maps,
     network,
     openRelaySocket,
     reportError: (error) => window.reportError(error),

@@ -4,6 +4,7 @@ import { attachCalls } from '../calls';
 import { Directory } from '../contacts/directory';
 import { attachStrangerMatching } from '../contacts/strangers';
 import { attachMedia } from '../media';
+import { attachVoiceNotes } from '../media/voice';
 import { attachMessaging } from '../messaging';
 import { attachConnectivity } from './connectivity';
 import { TaskRunner } from './task-runner';
@@ -35,6 +36,7 @@ export function startContext({ adapters, database, http, identity, getToken, get
   attachMedia(context);
   attachStrangerMatching(context);
   attachCalls(context);
+  attachVoiceNotes(context);
   // Last, so that every service is subscribed before the socket opens.
   attachConnectivity(context);
   return context;

@@ -1,5 +1,6 @@
 import { addressBook } from './address-book';
 import { appState } from './app-state';
+import { audio } from './audio';
 import { callAudio } from './call-audio';
 import { foregroundService } from './foreground-service';
 import { webRtc } from './web-rtc';
@@ -9,6 +10,8 @@ import { fileCrypto } from './file-crypto';
 import { fileExport } from './file-export';
 import { files, temporaryFiles } from './files';
 import { mediaCodec } from './media-codec';
+import { location } from './location';
+import { maps } from './maps';
 import { network } from './network';
 import { secureStore } from './secure-store';
 import { system } from './system';
@@ -22,6 +25,7 @@ export function createNativeAdapters(apiUrl) {
     apiUrl,
     addressBook,
     appState,
+    audio,
     callAudio,
     clock: systemClock,
     createHttpClient,
@@ -31,6 +35,8 @@ export function createNativeAdapters(apiUrl) {
     files,
     mediaCodec,
     foregroundService,
+    location,
+    maps,
     network,
     openRelaySocket,
     reportError: createErrorReporter(network),

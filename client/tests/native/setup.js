@@ -1,5 +1,6 @@
 // Replaces the native halves of libraries, so that the production adapters run under Jest.
 import 'react-native-gesture-handler/jestSetup';
+import './mocks/voice';
 import './mocks/media';
 import './mocks/calls';
 

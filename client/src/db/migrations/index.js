@@ -3,6 +3,14 @@ import createAttachments from './002-attachments';
 import createGroups from './003-groups';
 import createCalls from './004-calls';
 import createBlocks from './005-blocks';
+import createVoiceDrafts from './006-voice-drafts';
 
 // `PRAGMA user_version` counts the applied entries. Append only; never edit a released one.
-export const MIGRATIONS = [createChat, createAttachments, createGroups, createCalls, createBlocks];
+export const MIGRATIONS = [
+  createChat,
+  createAttachments,
+  createGroups,
+  createCalls,
+  createBlocks,
+  createVoiceDrafts,
+];

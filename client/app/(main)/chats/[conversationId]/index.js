@@ -9,11 +9,13 @@ import { BlockedNotice } from '../../../../src/components/privacy/blocked-notice
 import { StrangerNotice } from '../../../../src/components/privacy/stranger-notice';
 import { Screen } from '../../../../src/components/ui/screen';
 import { useConversation, useConversationVisibility } from '../../../../src/hooks/use-conversation';
+import { useVoiceNoteInterruption } from '../../../../src/hooks/use-voice-notes';
 
 export default function ConversationScreen() {
   const { conversationId } = useLocalSearchParams();
   const conversation = useConversation(conversationId);
   useConversationVisibility(conversationId);
+  useVoiceNoteInterruption();
   if (conversation === null) return <Redirect href="/" />;
   if (conversation === undefined) return <Screen className="bg-background-chat" />;
   return (
