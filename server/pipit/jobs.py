@@ -4,6 +4,7 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from apscheduler.triggers.cron import CronTrigger
@@ -11,9 +12,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pipit import metrics
 from pipit.auth.service import delete_expired_codes
+from pipit.blobs.service import delete_expired_blobs
+from pipit.blobs.storage import BlobStorage
+from pipit.credit.purchases import apply_store_refunds
 from pipit.database import SessionFactory
 from pipit.gateways import Gateways
 from pipit.leader_lock import LeaderLock
+from pipit.pstn.service import settle_abandoned_calls
 from pipit.relay.hints import delete_expired_hints
 from pipit.settings import Settings
 
@@ -29,9 +34,13 @@ class Job:
 
 
 def list_jobs(settings: Settings, gateways: Gateways) -> list[Job]:
+    storage = BlobStorage(settings)
     return [
         Job("codes", {"minute": "*/10"}, delete_expired_codes),
         Job("hints", {"minute": "5"}, delete_expired_hints),
+        Job("blobs", {"minute": "*/10"}, partial(delete_expired_blobs, storage=storage)),
+        Job("calls", {"second": "*/15"}, settle_abandoned_calls),
+        Job("refunds", {"minute": "15"}, partial(apply_store_refunds, stores=gateways.stores)),
     ]
 
 
@@ -64,7 +73,3 @@ async def run_scheduler(
     finally:
         scheduler.shutdown(wait=False)
         await leader_lock.release()
-
-
-def create_scheduler(session_factory: SessionFactory) -> AsyncIOScheduler:
-    return AsyncIOScheduler(timezone="UTC")

@@ -1,9 +1,10 @@
 from fastapi import APIRouter
-from limits import RateLimitItemPerDay, RateLimitItemPerHour
 
+from pipit import metrics
 from pipit.auth import service
 from pipit.auth.dependencies import CurrentUserDep
 from pipit.auth.schemas import CodeRequest, TokenResponse, VerifyRequest, VerifyResponse
+from pipit.auth.sms_limits import SmsLimiter
 from pipit.auth.tokens import create_token
 from pipit.dependencies import (
     ClientAddressDep,
@@ -13,6 +14,7 @@ from pipit.dependencies import (
     SettingsDep,
     SocketRouterDep,
 )
+from pipit.errors import DomainError
 from pipit.phone_numbers import parse_phone_e164
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -28,19 +30,15 @@ async def request_code(
     rate_limiter: RateLimiterDep,
 ) -> None:
     """Send a six-digit code by SMS. It is valid once, for 10 minutes."""
-    parse_phone_e164(body.phone_e164)
-    await rate_limiter.enforce_limit(
-        RateLimitItemPerHour(settings.code_requests_per_address_per_hour),
-        "code-address",
-        client_address,
-    )
-    await rate_limiter.enforce_limit(
-        RateLimitItemPerDay(settings.code_requests_per_number_per_day),
-        "code-number",
-        service.compute_keyed_hash(body.phone_e164, settings.secret_key),
-    )
-    code = await service.create_code(session, body.phone_e164, settings.secret_key)
-    await gateways.sms.send_code(body.phone_e164, code)
+    sms_limiter = SmsLimiter(rate_limiter, settings)
+    try:
+        async with sms_limiter.reserve_message(body.phone_e164, client_address):
+            code = await service.create_code(session, body.phone_e164, settings.secret_key)
+            await gateways.sms.send_code(body.phone_e164, code)
+    except DomainError as error:
+        metrics.CODE_REQUESTS.labels(error.code).inc()
+        raise
+    metrics.CODE_REQUESTS.labels("sent").inc()
 
 
 @router.post("/verify")
@@ -52,6 +50,7 @@ async def verify_code(
     await service.consume_code(session, body.phone_e164, body.code, settings.secret_key)
     user = await service.sign_in_user(session, body.phone_e164, body.public_identity_key)
     await socket_router.disconnect_user(user.id)
+    metrics.SIGN_INS.inc()
     return VerifyResponse(
         user_id=user.id,
         token=create_token(user, settings.secret_key),

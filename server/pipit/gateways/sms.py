@@ -8,6 +8,14 @@ class SmsUnavailableError(DomainError):
     code = "sms_unavailable"
 
 
+class SmsUnconfirmedError(SmsUnavailableError):
+    """The gateway received the request and did not answer, so it may have sent the message."""
+
+
+class SmsUnsupportedError(DomainError):
+    code = "sms_unsupported"
+
+
 class SmsGateway(Protocol):
     async def send_code(self, phone_e164: str, code: str) -> None:
-        """Send the sign-in `code` to `phone_e164`, or raise SmsUnavailableError."""
+        """Send the sign-in `code` to `phone_e164`, or raise one of this module's errors."""

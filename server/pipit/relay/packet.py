@@ -21,6 +21,7 @@ EVENT_CODES = {
     "call:ice": 15,
     "call:end": 16,
     "pstn:state": 17,
+    "call:turn": 18,
 }
 EVENT_NAMES = {code: name for name, code in EVENT_CODES.items()}
 

@@ -18,6 +18,7 @@ SendEntries = Annotated[list[SendEntry], Field(max_length=MAX_ENTRIES_PER_EVENT)
 PendingEntries = Annotated[list[PendingEntry], Field(max_length=MAX_ENTRIES_PER_EVENT)]
 PeerIds = Annotated[list[UserId], Field(max_length=MAX_ENTRIES_PER_EVENT)]
 
+NO_ARGUMENTS = TypeAdapter(tuple[()])
 SEND_ARGUMENTS = TypeAdapter(tuple[SendEntries])
 PENDING_ARGUMENTS = TypeAdapter(tuple[PendingEntries])
 REQUEST_ARGUMENTS = TypeAdapter(tuple[PeerIds])

@@ -14,6 +14,7 @@ from starlette import status
 
 from pipit import metrics
 from pipit.auth.tokens import authenticate_token
+from pipit.calls.service import issue_turn_credentials
 from pipit.database import SessionFactory
 from pipit.errors import DomainError
 from pipit.gateways.push import PushGateway
@@ -45,7 +46,7 @@ class RelayServer:
         session_factory: SessionFactory,
         rate_limiter: RateLimiter,
         push_gateway: PushGateway | None,
-        redis: Redis | None = None,
+        redis: Redis | None,
     ) -> None:
         self._settings = settings
         self._session_factory = session_factory
@@ -84,9 +85,6 @@ class RelayServer:
             finally:
                 self._delivery.cancel_tasks()
 
-    def cancel_tasks(self) -> None:
-        self._delivery.cancel_tasks()
-
     def _register_handlers(self) -> None:
         self._socket_server.on("connect", self._handle_connect)
         self._socket_server.on("disconnect", self._handle_disconnect)
@@ -101,6 +99,8 @@ class RelayServer:
         for event in ("call:answer", "call:ice", "call:end"):
             action = partial(delivery.forward_signal, event)
             self._register_event(event, schemas.ENVELOPE_ARGUMENTS, action)
+        issue_credentials = partial(issue_turn_credentials, self._settings)
+        self._register_event("call:turn", schemas.NO_ARGUMENTS, issue_credentials)
 
     def _register_event(self, event: str, schema: TypeAdapter[Any], action: EventAction) -> None:
         event_counter = metrics.RELAY_EVENTS.labels(event)
@@ -110,7 +110,7 @@ class RelayServer:
             connection = self._connections[socket_id]
             try:
                 arguments = schema.validate_python(raw_arguments)
-                entry_count = len(arguments[0]) if isinstance(arguments[0], list) else 1
+                entry_count = sum(len(value) for value in arguments if isinstance(value, list))
                 await connection.event_bucket.consume_tokens(max(1, entry_count))
                 # The ack lists unknown recipient ids, and is empty when there are none.
                 return await action(connection.user_id, *arguments) or None
