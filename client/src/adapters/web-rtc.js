@@ -1,4 +1,14 @@
+import { PermissionsAndroid, Platform } from 'react-native';
 import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
+
+const ANDROID_12_API_LEVEL = 31;
+
+/** Without this permission a call still works, but not through a Bluetooth headset. */
+async function requestHeadsetPermission() {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  }
+}
 
 function VideoView({ stream, isMirrored = false, isOnTop = false, style }) {
   return (
@@ -20,7 +30,9 @@ export const webRtc = {
   /** Opens the microphone or a camera, asking for its permission. Returns null if that is denied. */
   async openStream(constraints) {
     try {
-      return await mediaDevices.getUserMedia(constraints);
+      const stream = await mediaDevices.getUserMedia(constraints);
+      if (constraints.audio) await requestHeadsetPermission();
+      return stream;
     } catch (error) {
       if (error.name === 'SecurityError') return null;
       throw error;

@@ -45,8 +45,9 @@ export class PeerCall extends Call {
   }
 
   /** Accepts an incoming call. Until now there was no peer connection, and so no address. */
-  accept({ withVideo }) {
+  accept({ withVideo, declinesVideo = false }) {
     if (!isIncomingRing(this.snapshot)) return;
+    if (declinesVideo) this.#video.answerPrompt(false);
     this.enterState('connecting', { media: withVideo ? 'video' : 'voice' });
     this.#startMedia({ withVideo });
   }
