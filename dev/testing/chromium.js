@@ -13,5 +13,11 @@ function findChromium() {
 
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-  args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--use-fake-device-for-media-stream',
+    // Lets two pages call each other on a machine without a network.
+    '--allow-loopback-in-peer-connection',
+  ],
 };

@@ -46,6 +46,11 @@ class Host {
     return address;
   }
 
+  /** Discards every packet that this host sends to `address`. */
+  blockAddress(address) {
+    this.#runIpCommand('route', 'add', 'blackhole', address);
+  }
+
   #runIpCommand(...args) {
     runCommand([...this.commandPrefix, 'ip', ...args]);
   }
@@ -73,6 +78,11 @@ export class TestNetwork {
   /** Returns the IP bytes that `address` has sent and received, including all headers. */
   async countBytes(address) {
     return (await this.#queryRouter({}))[address] ?? 0;
+  }
+
+  /** As countBytes, for TCP packets alone. */
+  countTcpBytes(address) {
+    return this.countBytes(`${address}/tcp`);
   }
 
   stop() {

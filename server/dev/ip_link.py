@@ -2,7 +2,7 @@
 
 Arguments: the device names. Device N owns the addresses whose last octet is in [32 N, 32 N + 32).
 Each input line is a JSON object that maps addresses to link settings, and is answered with the
-byte counts of every address.
+byte counts of every address. The key "ADDRESS/tcp" counts only its TCP packets.
 """
 
 import asyncio
@@ -32,6 +32,7 @@ class Direction:
     max_queue_seconds: float = 60
     is_down: bool = False
     byte_count: int = 0
+    tcp_byte_count: int = 0
     idle_at: float = 0
 
     def transmit_packet(self, packet: bytes, deliver: Callable[[bytes], None]) -> None:
@@ -39,6 +40,8 @@ class Direction:
         if self.is_down or self.idle_at - loop.time() > self.max_queue_seconds:
             return
         self.byte_count += len(packet)
+        if packet[9] == socket.IPPROTO_TCP:
+            self.tcp_byte_count += len(packet)
         self.idle_at = max(self.idle_at, loop.time()) + len(packet) * 8 / self.bits_per_second
         loop.call_at(self.idle_at + self.delay_seconds, deliver, packet)
 
@@ -69,10 +72,12 @@ class Router:
         self._downlinks[address].apply_settings(settings)
 
     def get_byte_counts(self) -> dict[str, int]:
-        return {
-            address: uplink.byte_count + self._downlinks[address].byte_count
-            for address, uplink in self._uplinks.items()
-        }
+        counts = {}
+        for address, uplink in self._uplinks.items():
+            downlink = self._downlinks[address]
+            counts[address] = uplink.byte_count + downlink.byte_count
+            counts[f"{address}/tcp"] = uplink.tcp_byte_count + downlink.tcp_byte_count
+        return counts
 
     def _read_packet(self, descriptor: int) -> None:
         packet = os.read(descriptor, MAX_PACKET_BYTES)

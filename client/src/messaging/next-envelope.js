@@ -24,10 +24,7 @@ export async function isHandshakeDue(tx, { sessions, peerId, peer }) {
  * Returns `{ envelope, hasMessage, handshake? }` with an initiation or with the items at the head
  * of the outbox, or null if there is nothing to send to `peerId`.
  */
-export async function buildNextEnvelope(
-  tx,
-  { sessions, peerId, needsHandshake, peer = { needsHandshake, isCallRinging: false }, now },
-) {
+export async function buildNextEnvelope(tx, { sessions, peerId, peer, now }) {
   const { itemCount, messageCount } = await countOutboxItems(tx, peerId);
   if (itemCount === 0 && !peer.isCallRinging) return null;
   const hasMessage = messageCount > 0 || peer.isCallRinging;

@@ -30,6 +30,7 @@ export function CallBar({ snapshot, topInset, onLayout }) {
       style={{ paddingTop: topInset }}
       onLayout={onLayout}
     >
+      <StatusBar style="light" />
       <Touchable
         aria-label={t('call.returnToCall', { name })}
         className="min-h-11 flex-row items-center gap-2 px-4"
