@@ -23,7 +23,11 @@ module.exports = {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
       backgroundColor: light['primary-container'],
     },
-    permissions: ['android.permission.USE_FULL_SCREEN_INTENT', 'android.permission.VIBRATE'],
+    permissions: [
+      'android.permission.BLUETOOTH_CONNECT',
+      'android.permission.USE_FULL_SCREEN_INTENT',
+      'android.permission.VIBRATE',
+    ],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',

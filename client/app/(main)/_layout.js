@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useSelector } from 'react-redux';
 
+import { CallPresenter } from '../../src/components/call/call-presenter';
 import { ProfileSetup } from '../../src/components/profile/profile-setup';
 import { AccountContext, useAccount } from '../../src/hooks/use-runtime';
 
@@ -14,9 +15,11 @@ export default function MainLayout() {
   return (
     <AccountContext value={account.context}>
       {hasProfile ? (
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(drawer)" />
-        </Stack>
+        <CallPresenter>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(drawer)" />
+          </Stack>
+        </CallPresenter>
       ) : (
         <ProfileSetup />
       )}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -49,6 +50,7 @@ export function DrawerContent({ navigation }) {
           label={t('chats.title')}
           onPress={() => navigation.closeDrawer()}
         />
+        <DrawerLink icon={Phone} label={t('calls.title')} onPress={() => openScreen('/calls')} />
         <DrawerLink
           icon={Settings}
           label={t('settings.title')}

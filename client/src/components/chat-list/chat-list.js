@@ -12,15 +12,11 @@ import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { DataChip } from '../ui/data-chip';
 import { EmptyState } from '../ui/empty-state';
-import { Icon } from '../ui/icon';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../ui/floating-button';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
-import { Touchable } from '../ui/touchable';
 
 const TABLES = ['conversations', 'messages', 'contacts'];
-// Lets the last row scroll clear of the floating button.
-const CONTENT_STYLE = { paddingBottom: 92 };
-const SHADOW_STYLE = { boxShadow: '0 3px 8px rgba(0, 0, 0, 0.22)' };
 
 const openNewChat = () => router.navigate('/new-chat');
 
@@ -58,16 +54,9 @@ export function ChatList() {
         keyExtractor={(conversation) => conversation.id}
         renderItem={({ item }) => <ChatRow conversation={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={CONTENT_STYLE}
+        contentContainerStyle={FLOATING_BUTTON_CLEARANCE}
       />
-      <Touchable
-        aria-label={t('newChat.title')}
-        className="absolute bottom-4 end-4 h-[60px] w-[60px] items-center justify-center rounded-[22px] rounded-bl-tail bg-primary"
-        style={SHADOW_STYLE}
-        onPress={openNewChat}
-      >
-        <Icon as={SquarePen} color="on-primary" size={24} />
-      </Touchable>
+      <FloatingButton icon={SquarePen} label={t('newChat.title')} onPress={openNewChat} />
     </View>
   );
 }

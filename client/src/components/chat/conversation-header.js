@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ConversationAvatar } from './conversation-avatar';
 import { getConversationName } from '../../contacts/names';
+import { CallButtons } from '../call/call-buttons';
 import { BackButton } from '../ui/header';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -27,6 +28,7 @@ export function ConversationHeader({ conversation }) {
           </View>
         </View>
       </View>
+      {conversation.type === 'direct' && <CallButtons peerId={conversation.id} />}
     </View>
   );
 }
