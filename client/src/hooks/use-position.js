@@ -1,5 +1,6 @@
+import { useFocusEffect } from 'expo-router';
 import { getDistance } from 'geolib';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useAccountContext } from './use-runtime';
 import { SECOND_MS } from '../constants/time';
@@ -52,8 +53,10 @@ export function useDistanceTo(target) {
   const { adapters, tasks } = useAccountContext();
   const [ownPosition, setOwnPosition] = useState(null);
   const hasTarget = target !== null;
-  useEffect(() => {
-    if (hasTarget) tasks.run(() => getPermittedPosition(adapters.location).then(setOwnPosition));
-  }, [adapters, tasks, hasTarget]);
+  useFocusEffect(
+    useCallback(() => {
+      if (hasTarget) tasks.run(() => getPermittedPosition(adapters.location).then(setOwnPosition));
+    }, [adapters, tasks, hasTarget]),
+  );
   return hasTarget && ownPosition ? getDistance(ownPosition, target) : null;
 }

@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
 import { useIsCallInProgress } from './use-call';
+import { useEmitterSelector } from './use-emitter-selector';
 import { useLiveQuery } from './use-live-query';
 import { useAccountContext } from './use-runtime';
 import { getVoiceDraft } from '../db/voice-drafts';
@@ -10,19 +11,8 @@ import { interruptVoiceNotes } from '../media/voice';
 const DRAFT_TABLES = ['voiceDrafts'];
 const UNSELECTED_NOTE_STATE = { isPlaying: false, positionMs: 0, error: null };
 
-function useControllerState(controller, selectValue) {
-  const subscribe = useCallback(
-    (listener) => {
-      controller.on('change', listener);
-      return () => controller.off('change', listener);
-    },
-    [controller],
-  );
-  return useSyncExternalStore(subscribe, () => selectValue(controller.state));
-}
-
 export function useRecorderState(selectValue) {
-  return useControllerState(useAccountContext().voiceRecorder, selectValue);
+  return useEmitterSelector(useAccountContext().voiceRecorder, ({ state }) => selectValue(state));
 }
 
 /** Returns the conversation's unsent recording, if it has one. */
@@ -39,8 +29,8 @@ export function useVoiceDraft(conversationId) {
 export function useVoicePlayback(note) {
   const { voicePlayer, voiceRecorder } = useAccountContext();
   const isCallInProgress = useIsCallInProgress();
-  const isRecording = useRecorderState(() => voiceRecorder.isActive);
-  const noteState = useControllerState(voicePlayer, (state) =>
+  const isRecording = useEmitterSelector(voiceRecorder, (recorder) => recorder.isActive);
+  const noteState = useEmitterSelector(voicePlayer, ({ state }) =>
     state.noteId === note?.id ? state : UNSELECTED_NOTE_STATE,
   );
   return {
