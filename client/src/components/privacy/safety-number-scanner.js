@@ -1,11 +1,11 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { Camera, CameraView } from 'expo-camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { compareQrPayload } from '../../crypto/safety-number';
-import { useAccountContext } from '../../hooks/use-runtime';
+import { usePermission } from '../../hooks/use-permission';
 import { Banner } from '../ui/banner';
 import { BackButton, Header } from '../ui/header';
 import { PermissionDenied } from '../ui/permission-denied';
@@ -14,24 +14,16 @@ import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 import { ThemedModal } from '../ui/themed-modal';
 
+const CAMERA_PERMISSION = {
+  get: Camera.getCameraPermissionsAsync,
+  request: Camera.requestCameraPermissionsAsync,
+};
 const CAMERA_STYLE = { flex: 1 };
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
-/** Requests the camera permission, and reads it again on return from the system settings. */
-function useCameraPermission() {
-  const { events } = useAccountContext();
-  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
-  useEffect(() => {
-    const handleChange = (isForeground) => isForeground && refreshPermission();
-    events.on('foregroundChanged', handleChange);
-    return () => events.off('foregroundChanged', handleChange);
-  }, [events, refreshPermission]);
-  return permission;
-}
-
 function Viewfinder({ name, safetyNumber, onScan }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'safetyNumber' });
-  const permission = useCameraPermission();
+  const permission = usePermission(CAMERA_PERMISSION);
   const [errorKey, setErrorKey] = useState(null);
 
   function handleBarcode({ data }) {
@@ -40,8 +32,8 @@ function Viewfinder({ name, safetyNumber, onScan }) {
     else onScan(result === 'match');
   }
 
-  if (!permission) return <Spinner className="flex-1" />;
-  if (!permission.granted) return <PermissionDenied permission="scanner" icon={CameraOff} />;
+  if (permission === 'pending') return <Spinner className="flex-1" />;
+  if (permission === 'denied') return <PermissionDenied permission="scanner" icon={CameraOff} />;
   return (
     <View className="flex-1 justify-center gap-4 p-6">
       <View className="aspect-square overflow-hidden rounded-sheet bg-black">

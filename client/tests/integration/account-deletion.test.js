@@ -1,0 +1,84 @@
+import { setUpServer } from './real-server';
+import { waitUntil } from '../../../dev/testing/wait-until';
+import { loadAuthorization, loadKeyPair } from '../../src/account/credentials';
+import { ApiError } from '../../src/api/http-client';
+import { getGroup } from '../../src/db/groups';
+import { createGroup } from '../../src/messaging/groups/actions';
+import { isAdmin } from '../../src/messaging/groups/group-state';
+
+const fixture = setUpServer();
+let alice;
+let bob;
+
+async function listNonEmptyTables({ adapters }) {
+  const driver = await adapters.database.openDriver();
+  const tables = await driver.getAllAsync(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+    [],
+  );
+  const nonEmptyTables = [];
+  for (const { name } of tables) {
+    const rows = await driver.getAllAsync(`SELECT 1 FROM "${name}"`, []);
+    if (rows.length > 0) nonEmptyTables.push(name);
+  }
+  await driver.closeAsync();
+  return nonEmptyTables;
+}
+
+function createSharedGroup() {
+  return createGroup(alice.context, { title: 'Hikers', memberIds: [bob.userId] });
+}
+
+async function isGroupAdmin(client, groupId) {
+  const group = await getGroup(client.context.database, groupId);
+  return group !== null && isAdmin(group, client.userId);
+}
+
+beforeEach(async () => {
+  alice = await fixture.server.createClient('Alice');
+  bob = await fixture.server.createClient('Bob');
+  await alice.sendText(bob.userId, 'Hello');
+  await waitUntil(async () => (await bob.listTexts(alice.userId)).length > 0);
+});
+
+test('no row, file or secret remains on the phone', async () => {
+  const { files, secureStore } = alice.adapters;
+  await files.writeBytes('photo.webp', 0, new Uint8Array(8));
+  await alice.account.deleteAccount();
+  expect(await listNonEmptyTables(alice)).toEqual([]);
+  expect(files.listFiles()).toEqual([]);
+  expect(await loadKeyPair(secureStore)).toBeNull();
+  expect(await loadAuthorization(secureStore)).toEqual({});
+});
+
+test('the last admin’s role passes to the longest-standing member', async () => {
+  const groupId = await createSharedGroup();
+  await alice.account.deleteAccount();
+  expect(await waitUntil(() => isGroupAdmin(bob, groupId))).toBe(true);
+});
+
+test('a message to the deleted account fails with the reason', async () => {
+  const { userId } = alice;
+  await alice.account.deleteAccount();
+  await bob.sendText(userId, 'Are you there?');
+  const reason = await waitUntil(async () => (await bob.listMessages(userId)).at(-1).failureReason);
+  expect(reason).toBe('accountDeleted');
+});
+
+test('offline, nothing is erased and no group is left', async () => {
+  const groupId = await createSharedGroup();
+  alice.setOnline(false);
+  await expect(alice.account.deleteAccount()).rejects.toMatchObject({ code: 'network' });
+  expect(await alice.listTexts(bob.userId)).toEqual(['Hello']);
+  expect(await isGroupAdmin(alice, groupId)).toBe(true);
+});
+
+test('the phone is erased even if the response is lost', async () => {
+  const erasure = new Promise((resolve) => alice.account.once('erased', resolve));
+  alice.context.http.interceptors.response.use(() => {
+    throw new ApiError({ code: 'network' });
+  });
+  await expect(alice.account.deleteAccount()).rejects.toThrow(ApiError);
+  await erasure;
+  expect(await listNonEmptyTables(alice)).toEqual([]);
+});
