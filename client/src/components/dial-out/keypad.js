@@ -1,0 +1,79 @@
+import { selectionAsync } from 'expo-haptics';
+import { View } from 'react-native';
+
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+
+const DIGIT_ROWS = ['123', '456', '789'];
+const LETTERS = {
+  2: 'ABC',
+  3: 'DEF',
+  4: 'GHI',
+  5: 'JKL',
+  6: 'MNO',
+  7: 'PQRS',
+  8: 'TUV',
+  9: 'WXYZ',
+};
+const SYMBOL_STYLE = { fontSize: 26, lineHeight: 30 };
+const LETTERS_STYLE = { letterSpacing: 1 };
+
+/** Keypads and phone numbers read from left to right in every language. */
+export const LEFT_TO_RIGHT_STYLE = { direction: 'ltr' };
+
+/** Shows `symbol` or `icon`. `onPress` receives the symbol. */
+export function Key({ symbol, letters, icon, label = symbol, onPress, onLongPress }) {
+  function handlePress() {
+    selectionAsync();
+    onPress(symbol);
+  }
+
+  return (
+    <Touchable
+      aria-label={label}
+      className="min-h-[60px] flex-1 items-center justify-center rounded-card bg-surface-key"
+      onPress={handlePress}
+      onLongPress={onLongPress}
+    >
+      {icon ? (
+        <Icon as={icon} size={24} />
+      ) : (
+        <Text weight="500" style={SYMBOL_STYLE}>
+          {symbol}
+        </Text>
+      )}
+      {letters !== undefined && (
+        <Text
+          variant="caption"
+          weight="600"
+          color="text-muted"
+          className="min-h-4"
+          style={LETTERS_STYLE}
+        >
+          {letters}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** The ten digits, with the Keys `leftKey` and `rightKey` beside the zero. */
+export function Keypad({ leftKey, rightKey, onPressDigit }) {
+  return (
+    <View className="gap-2 self-stretch" style={LEFT_TO_RIGHT_STYLE}>
+      {DIGIT_ROWS.map((row) => (
+        <View key={row} className="flex-row gap-2">
+          {[...row].map((digit) => (
+            <Key key={digit} symbol={digit} letters={LETTERS[digit] ?? ''} onPress={onPressDigit} />
+          ))}
+        </View>
+      ))}
+      <View className="flex-row gap-2">
+        {leftKey}
+        <Key symbol="0" onPress={onPressDigit} />
+        {rightKey}
+      </View>
+    </View>
+  );
+}
