@@ -1,9 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 
+import { createFakeBilling } from './fakes/billing';
 import { getDevServerUrl } from './server-url';
 import { createNativeAdapters } from '../client/src/adapters';
 
 export function createAdapters() {
   const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
-  return createNativeAdapters(getDevServerUrl(hostname));
+  return {
+    ...createNativeAdapters(getDevServerUrl(hostname)),
+    billing: createFakeBilling(AsyncStorage),
+  };
 }

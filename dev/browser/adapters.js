@@ -16,6 +16,7 @@ import { network } from './network';
 import { fileCrypto } from '../web-file-crypto';
 import { overrides } from './overrides';
 import { webRtc } from './web-rtc';
+import { createFakeBilling } from '../fakes/billing';
 import { FakeCallAudio, FakeForegroundService } from '../fakes/call-devices';
 
 /** The browser preview's stand-ins. Neither its database nor its keys are encrypted at rest. */
@@ -25,6 +26,7 @@ export function createAdapters() {
     addressBook,
     appState,
     audio,
+    billing: createFakeBilling(window.localStorage, () => overrides.billingOutcome ?? 'purchased'),
     callAudio: new FakeCallAudio(),
     clock: systemClock,
     createHttpClient,

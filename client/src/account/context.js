@@ -3,6 +3,7 @@ import EventEmitter from 'eventemitter3';
 import { attachCalls } from '../calls';
 import { Directory } from '../contacts/directory';
 import { attachStrangerMatching } from '../contacts/strangers';
+import { attachCredit } from '../credit';
 import { attachMedia } from '../media';
 import { attachVoiceNotes } from '../media/voice';
 import { attachMessaging } from '../messaging';
@@ -36,6 +37,7 @@ export function startContext({ adapters, database, http, identity, getToken, get
   attachMedia(context);
   attachStrangerMatching(context);
   attachCalls(context);
+  attachCredit(context);
   attachVoiceNotes(context);
   // Last, so that every service is subscribed before the socket opens.
   attachConnectivity(context);

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import Grip from 'lucide-react-native/icons/grip';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { BalanceLabel } from '../dial-out/balance-label';
 import { ProfileSummary } from '../profile/profile-summary';
 import { Logo } from '../ui/artwork';
 import { Icon } from '../ui/icon';
@@ -51,6 +53,12 @@ export function DrawerContent({ navigation }) {
           onPress={() => navigation.closeDrawer()}
         />
         <DrawerLink icon={Phone} label={t('calls.title')} onPress={() => openScreen('/calls')} />
+        <DrawerLink
+          icon={Grip}
+          label={t('dialOut.title')}
+          trailing={<BalanceLabel />}
+          onPress={() => openScreen('/dial-out')}
+        />
         <DrawerLink
           icon={Settings}
           label={t('settings.title')}
