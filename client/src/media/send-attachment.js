@@ -15,6 +15,14 @@ export function assertFileSize(sizeBytes) {
   if (sizeBytes > MAX_ATTACHMENT_BYTES) throw new MediaError('file_too_large');
 }
 
+async function storeFile(files, localPath, { bytes, uri }) {
+  try {
+    await (bytes ? files.writeBytes(localPath, 0, bytes) : files.importFile(uri, localPath));
+  } catch (cause) {
+    throw new MediaError('file_not_saved', { cause });
+  }
+}
+
 /**
  * Stores a copy of a file, and commits and returns its queued message. The upload continues in
  * the background, also across restarts.
@@ -28,8 +36,7 @@ export async function sendAttachment(context, conversationId, content) {
   const { id, wireId } = generateMessageId();
   const localPath = getLocalPath(id, mime);
   try {
-    if (content.bytes) await files.writeBytes(localPath, 0, content.bytes);
-    else await files.importFile(content.uri, localPath);
+    await storeFile(files, localPath, content);
     const sizeBytes = await files.getSize(localPath);
     assertFileSize(sizeBytes);
     return await context.database.runInTransaction(async (tx) => {

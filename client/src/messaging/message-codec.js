@@ -4,11 +4,19 @@ import { WIRE_ID_LENGTH } from './constants';
 import { assertField } from './item-codec';
 import { MESSAGE_TEXT_LIMIT } from '../constants/limits';
 import { decodeAttachment, encodeAttachment } from '../media/attachment-codec';
+import { LOCATION_MESSAGE_KIND } from '../media/location';
 import { MEDIA_MESSAGE_KINDS } from '../media/message-kinds';
+import { STICKER_MESSAGE_KIND } from '../media/stickers';
+import { VOICE_MESSAGE_KIND } from '../media/voice/message-kind';
 import { isWithinLimit } from '../utils/text';
 
 /** `{ code, hasAttachment, encodeDetails(details), decodeDetails(fields) }` by kind. */
-const MESSAGE_KINDS = { ...MEDIA_MESSAGE_KINDS };
+const MESSAGE_KINDS = {
+  ...MEDIA_MESSAGE_KINDS,
+  voice: VOICE_MESSAGE_KIND,
+  sticker: STICKER_MESSAGE_KIND,
+  location: LOCATION_MESSAGE_KIND,
+};
 
 export function isWireId(value) {
   return value instanceof Uint8Array && value.length === WIRE_ID_LENGTH;

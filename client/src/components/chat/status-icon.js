@@ -17,6 +17,7 @@ export const STATUS_TONES = {
     capsule: 'bg-on-bubble-outgoing',
     onCapsule: 'bubble-outgoing',
   },
+  overlay: { color: 'white', capsule: 'bg-white', onCapsule: 'black' },
 };
 
 export function StatusIcon({ status, tone = 'surface' }) {

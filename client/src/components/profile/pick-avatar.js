@@ -1,9 +1,24 @@
 import { base64 } from '@scure/base';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { runWithImage, saveAsWebp } from '../media/image-encoding';
+
 const AVATAR_SIZE = 160;
-const AVATAR_QUALITY = 0.7;
+
+function saveCenterSquare(image) {
+  const side = Math.min(image.width, image.height);
+  const square = {
+    originX: Math.floor((image.width - side) / 2),
+    originY: Math.floor((image.height - side) / 2),
+    width: side,
+    height: side,
+  };
+  return runWithImage(
+    image,
+    (avatar) => saveAsWebp(avatar, { base64: true }),
+    (context) => context.crop(square).resize({ width: Math.min(side, AVATAR_SIZE) }),
+  );
+}
 
 /** Lets the user choose a photo. Returns its centre square as WebP bytes, or null on cancel. */
 export async function pickAvatarImage() {
@@ -13,24 +28,5 @@ export async function pickAvatarImage() {
     aspect: [1, 1],
   });
   if (!assets) return null;
-  // The first render applies the EXIF orientation, which can swap width and height.
-  const upright = await ImageManipulator.manipulate(assets[0].uri).renderAsync();
-  const side = Math.min(upright.width, upright.height);
-  const square = await ImageManipulator.manipulate(upright)
-    .crop({
-      originX: Math.floor((upright.width - side) / 2),
-      originY: Math.floor((upright.height - side) / 2),
-      width: side,
-      height: side,
-    })
-    .resize({ width: Math.min(side, AVATAR_SIZE) })
-    .renderAsync();
-  const saved = await square.saveAsync({
-    format: SaveFormat.WEBP,
-    compress: AVATAR_QUALITY,
-    base64: true,
-  });
-  upright.release();
-  square.release();
-  return base64.decode(saved.base64);
+  return base64.decode((await runWithImage(assets[0].uri, saveCenterSquare)).base64);
 }

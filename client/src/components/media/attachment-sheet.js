@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageIcon from 'lucide-react-native/icons/image';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DocumentConfirmation } from './document-confirmation';
+import { pendingSelections, pickDocument, pickGalleryItems } from './pickers';
+import { useAsyncAction } from '../../hooks/use-async-action';
+import { useAdapters } from '../../hooks/use-runtime';
+import { ErrorBanner } from '../ui/banner';
+import { Icon } from '../ui/icon';
+import { Sheet } from '../ui/sheet';
+import { Spinner } from '../ui/spinner';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+
+const TILES = {
+  camera: { icon: Camera, fill: 'bg-avatar-1', color: 'on-avatar-1' },
+  gallery: { icon: ImageIcon, fill: 'bg-avatar-3', color: 'on-avatar-3' },
+  document: { icon: FileText, fill: 'bg-avatar-2', color: 'on-avatar-2' },
+  location: { icon: MapPin, fill: 'bg-avatar-5', color: 'on-avatar-5' },
+};
+
+function Tile({ name, onPress }) {
+  const { t } = useTranslation();
+  const { icon, fill, color } = TILES[name];
+  return (
+    <Touchable className="flex-1 gap-1.5" onPress={onPress}>
+      <View className={`h-16 items-center justify-center rounded-card ${fill}`}>
+        <Icon as={icon} color={color} size={26} />
+      </View>
+      <Text variant="small" weight="500" className="text-center">
+        {t(`media.sheet.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function AttachmentSheet({ conversation, onClose }) {
+  const { t } = useTranslation();
+  const adapters = useAdapters();
+  const [documentSource, setDocumentSource] = useState(null);
+  // The sheet stays open under a picker: iOS cannot present one while a modal is closing.
+  const picker = useAsyncAction((openPicker) => openPicker());
+
+  function openRoute(name) {
+    onClose();
+    router.push(`/chats/${conversation.id}/${name}`);
+  }
+
+  async function chooseFromGallery() {
+    const sources = await pickGalleryItems();
+    if (!sources) return;
+    pendingSelections.set(conversation.id, sources);
+    openRoute('preview');
+  }
+
+  const chooseDocument = async () => setDocumentSource(await pickDocument(adapters));
+
+  if (documentSource) {
+    return (
+      <Sheet title={t('media.sheet.document')} onClose={onClose}>
+        <DocumentConfirmation
+          conversation={conversation}
+          source={documentSource}
+          onClose={onClose}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={t('media.sheet.title')}
+      accessory={picker.isPending && <Spinner />}
+      onClose={onClose}
+    >
+      <ErrorBanner error={picker.error} />
+      <View className="flex-row gap-2">
+        <Tile name="camera" onPress={() => openRoute('camera')} />
+        <Tile name="gallery" onPress={() => picker.run(chooseFromGallery)} />
+        <Tile name="document" onPress={() => picker.run(chooseDocument)} />
+        <Tile name="location" onPress={() => openRoute('location')} />
+      </View>
+      <Text variant="caption" color="text-muted" className="py-2 text-center">
+        {t('media.sheet.limits')}
+      </Text>
+    </Sheet>
+  );
+}

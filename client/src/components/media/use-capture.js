@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react';
+
+import { SECOND_MS } from '../../constants/time';
+import { useAsyncAction } from '../../hooks/use-async-action';
+import { useAdapters } from '../../hooks/use-runtime';
+import { MAX_VIDEO_SECONDS } from '../../media/constants';
+
+/** Takes a photo or records a video with the CameraView in `cameraRef`, and calls `onCapture`. */
+export function useCapture(cameraRef, mode, onCapture) {
+  const { mediaCodec } = useAdapters();
+  const [recordingController, setRecordingController] = useState(null);
+  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+
+  useEffect(() => {
+    if (!recordingController) return undefined;
+    const timer = setInterval(() => setElapsedSeconds((seconds) => seconds + 1), SECOND_MS);
+    return () => clearInterval(timer);
+  }, [recordingController]);
+
+  async function recordVideo() {
+    const controller = new AbortController();
+    setElapsedSeconds(0);
+    setRecordingController(controller);
+    try {
+      const options = { maxSeconds: MAX_VIDEO_SECONDS, signal: controller.signal };
+      return { type: 'video', uri: await mediaCodec.recordVideo(cameraRef.current, options) };
+    } finally {
+      setRecordingController(null);
+    }
+  }
+
+  async function takePhoto() {
+    return { type: 'image', uri: (await cameraRef.current.takePictureAsync()).uri };
+  }
+
+  const capture = useAsyncAction(async () => {
+    onCapture([await (mode === 'video' ? recordVideo() : takePhoto())]);
+  });
+
+  return {
+    elapsedSeconds,
+    error: capture.error,
+    isRecording: recordingController !== null,
+    pressShutter: () => (recordingController ? recordingController.abort() : capture.run()),
+  };
+}
