@@ -1,4 +1,5 @@
 import { createGroupRoutes } from './group-routes';
+import { MemoryBlobs } from './memory-blobs';
 import { MemoryRelay } from './memory-relay';
 import { ApiError, createHttpClient } from '../../client/src/api/http-client';
 
@@ -8,7 +9,7 @@ export class MemoryServer {
   /** Every HTTP request so far, as 'method url'. */
   requests = [];
 
-  /** `[pattern, handler]` pairs. A handler receives `{ user, body, params, match }`. */
+  /** `[pattern, handler]` pairs. A handler receives `{ user, body, params, headers, match }`. */
   routes = [
     [/^post \/auth\/code$/, () => null],
     [/^post \/auth\/verify$/, ({ body }) => this.#signInUser(body)],
@@ -26,6 +27,8 @@ export class MemoryServer {
 
   constructor(clock) {
     this.#clock = clock;
+    this.blobs = new MemoryBlobs(clock);
+    this.routes.push(...this.blobs.routes);
     this.relay = new MemoryRelay({ clock, users: this.users });
   }
 
@@ -43,7 +46,7 @@ export class MemoryServer {
     return createHttpClient({ getToken, adapter });
   }
 
-  #handleRequest({ method, url, data, params }, token) {
+  #handleRequest({ method, url, data, params, headers }, token) {
     const request = `${method} ${url}`;
     this.requests.push(request);
     const [pattern, handler] = this.routes.find(([routePattern]) => routePattern.test(request));
@@ -52,6 +55,7 @@ export class MemoryServer {
       user: this.findUserByToken(token),
       body,
       params,
+      headers,
       match: pattern.exec(request),
     });
   }
