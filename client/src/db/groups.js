@@ -1,5 +1,8 @@
 // A group's rows outlive its conversation, so deleting the chat keeps the record of having left.
 
+/** The tables behind the groupMembers view. */
+export const GROUP_TABLES = ['groupStates', 'groupDepartures'];
+
 /** Returns `{ id, state, members }` or null. `members` omits those of `state` who have left. */
 export async function getGroup(db, id) {
   const row = await db.getFirst('SELECT state FROM groupStates WHERE id = ?', [id]);
