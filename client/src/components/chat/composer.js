@@ -10,6 +10,7 @@ import { useComposerText } from '../../hooks/use-composer-text';
 import { useFormat } from '../../hooks/use-format';
 import { useRecorderState, useVoiceDraft } from '../../hooks/use-voice-notes';
 import { SendCostChip } from '../groups/send-cost-chip';
+import { AttachButton } from '../media/attach-button';
 import { StickerTray } from '../stickers/sticker-tray';
 import { Banner } from '../ui/banner';
 import { IconButton } from '../ui/icon-button';
@@ -76,6 +77,9 @@ export function Composer({ conversation }) {
         {isDraftShown && <VoiceDraftBar draft={voiceDraft} />}
         {isFieldShown && (
           <View className="flex-row items-end gap-2">
+            <View className="-mx-1">
+              <AttachButton conversation={conversation} />
+            </View>
             <MessageField
               text={text}
               isTrayOpen={isTrayOpen}
