@@ -1,4 +1,5 @@
 import { getContactFirstName } from '../../contacts/names';
+import { describeSticker } from '../stickers/describe-sticker';
 
 /** Returns `message` as plain text, for previews and system messages. */
 export function describeMessage(t, message, conversation) {
@@ -7,6 +8,12 @@ export function describeMessage(t, message, conversation) {
       return t(`conversation.system.${message.details.type}`, {
         name: getContactFirstName(conversation),
       });
+    case 'voice':
+      return t('voice.title');
+    case 'sticker':
+      return describeSticker(t, message.details.name);
+    case 'location':
+      return t('location.title');
     case 'unsupported':
       return t('conversation.unsupported');
     default:

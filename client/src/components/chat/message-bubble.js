@@ -2,6 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Bubble } from './bubble';
 import { MessageText } from './message-text';
+import { LocationBubble } from '../location/location-bubble';
+import { StickerBubble } from '../stickers/sticker-bubble';
+import { VoiceBubble } from '../voice/voice-bubble';
 
 function TextBubble({ message, isContinuation }) {
   return (
@@ -24,6 +27,9 @@ function UnsupportedBubble({ message, isContinuation }) {
 
 const BUBBLES_BY_KIND = {
   text: TextBubble,
+  voice: VoiceBubble,
+  sticker: StickerBubble,
+  location: LocationBubble,
   unsupported: UnsupportedBubble,
 };
 
