@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Grip from 'lucide-react-native/icons/grip';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,11 +19,18 @@ import { useAddressBook } from '../../src/hooks/use-address-book';
 function NewChatActions() {
   const { t } = useTranslation();
   return (
-    <ActionRow
-      icon={Grip}
-      label={t('newChat.typeNumber')}
-      onPress={() => router.navigate('/type-number')}
-    />
+    <>
+      <ActionRow
+        icon={UsersRound}
+        label={t('groups.newGroup')}
+        onPress={() => router.navigate('/new-group')}
+      />
+      <ActionRow
+        icon={Grip}
+        label={t('newChat.typeNumber')}
+        onPress={() => router.navigate('/type-number')}
+      />
+    </>
   );
 }
 

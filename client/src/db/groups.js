@@ -36,6 +36,20 @@ export function listGroupMemberContacts(db, groupId) {
   );
 }
 
+/** Returns `messages`, with the author's contact as `sender` on those received in a group. */
+export async function attachGroupSenders(db, messages) {
+  // A direct conversation's id is that of its only other author.
+  const senderIds = messages
+    .filter(({ senderId, conversationId }) => senderId !== conversationId)
+    .map(({ senderId }) => senderId);
+  const contacts = await db.getAll(
+    'SELECT * FROM contacts WHERE userId IN (SELECT value FROM json_each(?))',
+    [JSON.stringify([...new Set(senderIds)])],
+  );
+  const contactsById = new Map(contacts.map((contact) => [contact.userId, contact]));
+  return messages.map((message) => ({ ...message, sender: contactsById.get(message.senderId) }));
+}
+
 /** Records that `userId` has ended the membership that began at `joinedVersion`. */
 export function saveGroupDeparture(db, { groupId, userId, joinedVersion }) {
   return db.run(

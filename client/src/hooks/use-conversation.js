@@ -5,12 +5,13 @@ import { useLiveQuery } from './use-live-query';
 import { useAccountContext } from './use-runtime';
 import { getContact } from '../db/contacts';
 import { getConversation } from '../db/conversations';
+import { attachGroupSenders, GROUP_TABLES } from '../db/groups';
 import { listLatestMessages } from '../db/messages';
 import { updateVisibility } from '../messaging/read-positions';
 
 const PAGE_SIZE = 50;
-const CONVERSATION_TABLES = ['conversations', 'contacts'];
-const MESSAGE_TABLES = ['messages'];
+const CONVERSATION_TABLES = ['conversations', 'contacts', ...GROUP_TABLES];
+const MESSAGE_TABLES = ['messages', 'contacts'];
 
 /** Returns the conversation, undefined while it loads, or null if there is none. */
 export function useConversation(conversationId) {
@@ -30,7 +31,7 @@ export function useConversation(conversationId) {
 export function useMessageHistory(conversationId) {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useCallback(
-    (db) => listLatestMessages(db, conversationId, limit),
+    async (db) => attachGroupSenders(db, await listLatestMessages(db, conversationId, limit)),
     [conversationId, limit],
   );
   const { data: messages, error } = useLiveQuery(query, MESSAGE_TABLES);

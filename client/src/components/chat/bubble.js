@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { SenderName } from '../groups/message-sender';
+
 const APPEARANCES = {
   incoming: { fill: 'bg-bubble-incoming', textColor: 'text', tone: 'surface' },
   outgoing: { fill: 'bg-bubble-outgoing', textColor: 'on-bubble-outgoing', tone: 'outgoing' },
@@ -22,9 +24,17 @@ export function Bubble({ message, isContinuation, className = 'px-3 py-2', child
     ? `rounded-ee-tail ${isContinuation ? 'rounded-se-tail' : ''}`
     : `rounded-es-tail ${isContinuation ? 'rounded-ss-tail' : ''}`;
   const { fill } = getBubbleAppearance(message);
+  const frame = `max-w-[80%] shrink rounded-card ${corners} ${fill}`;
+  if (!message.sender || isContinuation) {
+    return <View className={`${frame} ${className}`}>{children}</View>;
+  }
   return (
-    <View className={`max-w-[80%] shrink rounded-card ${corners} ${fill} ${className}`}>
-      {children}
+    <View className={frame}>
+      <SenderName
+        sender={message.sender}
+        className={`px-3 pt-2 ${message.kind === 'text' ? '-mb-2' : ''}`}
+      />
+      <View className={`max-w-full ${className}`}>{children}</View>
     </View>
   );
 }

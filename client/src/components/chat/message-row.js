@@ -6,20 +6,24 @@ import { MessageBubble } from './message-bubble';
 import { RetryButton } from './retry-button';
 import { SystemMessage } from './system-message';
 import { useFormat } from '../../hooks/use-format';
-import { useAccountContext } from '../../hooks/use-runtime';
-import { retryMessage } from '../../messaging/outgoing-messages';
+import { SenderAvatar, SenderName } from '../groups/message-sender';
 import { Tag } from '../ui/tag';
 
+/** A Bubble shows the sender's name itself. */
+function hasBubble(message) {
+  return message.kind !== 'sticker';
+}
+
 function UserMessage({ row, conversation }) {
-  const context = useAccountContext();
-  const { message, isContinuation, isLatestUndelivered } = row;
+  const { message, isContinuation, isContinued, isLatestUndelivered } = row;
+  const { sender } = message;
   const hasFailed = message.status === 'failed';
   return (
     <View testID="message">
+      {sender && !hasBubble(message) && <SenderName sender={sender} className="mb-1 ms-12" />}
       <View className={`flex-row ${isOutgoing(message) ? 'justify-end' : 'justify-start'}`}>
-        {hasFailed && (
-          <RetryButton onPress={() => context.tasks.run(() => retryMessage(context, message.id))} />
-        )}
+        {sender && <SenderAvatar sender={sender} isShown={!isContinued} />}
+        {hasFailed && <RetryButton messageId={message.id} failureReason={message.failureReason} />}
         <MessageBubble
           message={message}
           conversation={conversation}

@@ -1,10 +1,13 @@
 import { countCalendarDays } from '../../utils/dates';
 
-/** Returns `{ message, startsDay, isContinuation, isLatestUndelivered }` for each of `messages`. */
+/**
+ * Returns `{ message, startsDay, isContinuation, isContinued, isLatestUndelivered }` for each of
+ * `messages`.
+ */
 export function buildMessageRows(messages, now) {
   const latestUndelivered = messages.findLast((message) => message.status === 'sent');
   const getShownTime = (message) => Math.min(message.sentAt, now);
-  return messages.map((message, index) => {
+  const rows = messages.map((message, index) => {
     const previous = messages[index - 1];
     const startsDay =
       !previous || countCalendarDays(getShownTime(previous), getShownTime(message)) !== 0;
@@ -20,4 +23,5 @@ export function buildMessageRows(messages, now) {
       isLatestUndelivered: message === latestUndelivered,
     };
   });
+  return rows.map((row, index) => ({ ...row, isContinued: rows[index + 1]?.isContinuation }));
 }

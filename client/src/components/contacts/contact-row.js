@@ -9,8 +9,11 @@ import { Touchable } from '../ui/touchable';
 
 const ROW = 'min-h-[60px] flex-row items-center gap-3 px-4 py-2';
 
-/** A contact's avatar, name and number, followed by `children`. Tappable if it has `onPress`. */
-export function ContactRow({ contact, children, ...props }) {
+/**
+ * A contact's avatar, name and number, followed by `children`. Tappable if it has `onPress`.
+ * `label` replaces the name, and `description` the number.
+ */
+export function ContactRow({ contact, label, description, children, ...props }) {
   const Container = props.onPress ? Touchable : View;
   const name = getContactName(contact);
   return (
@@ -18,10 +21,10 @@ export function ContactRow({ contact, children, ...props }) {
       <Avatar id={contact.userId} name={name} avatarRef={contact.avatarRef} size={44} />
       <View className="flex-1 items-start">
         <Text weight="600" numberOfLines={1}>
-          {name}
+          {label ?? name}
         </Text>
         <Text variant="small" color="text-muted">
-          {formatPhoneNumber(contact.phoneE164)}
+          {description ?? formatPhoneNumber(contact.phoneE164 ?? '')}
         </Text>
       </View>
       {children}

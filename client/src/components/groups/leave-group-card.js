@@ -1,0 +1,47 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../hooks/use-async-action';
+import { useAccountContext } from '../../hooks/use-runtime';
+import { leaveGroup } from '../../messaging/groups/actions';
+import { listAdminIds } from '../../messaging/groups/group-state';
+import { ErrorBanner } from '../ui/banner';
+import { Card, MenuRow } from '../ui/card';
+import { navigateBack } from '../ui/header';
+import { ConfirmSheet } from '../ui/sheet';
+
+export function LeaveGroupCard({ conversation, members }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'groups.leave' });
+  const context = useAccountContext();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isLastAdmin = conversation.ownRole === 'admin' && listAdminIds({ members }).length === 1;
+  const submitLeave = useAsyncAction(async () => {
+    await leaveGroup(context, conversation.id);
+    navigateBack();
+  });
+  return (
+    <Card className="m-4">
+      <MenuRow
+        isDestructive
+        icon={LogOut}
+        label={t('label')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('title', { title: conversation.title })}
+          description={t(
+            isLastAdmin && members.length > 1 ? 'lastAdminDescription' : 'description',
+          )}
+          confirmLabel={t('confirm')}
+          isLoading={submitLeave.isPending}
+          onConfirm={submitLeave.run}
+          onClose={() => setIsConfirming(false)}
+        >
+          <ErrorBanner error={submitLeave.error} />
+        </ConfirmSheet>
+      )}
+    </Card>
+  );
+}
