@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
+import { useEmitterSelector } from './use-emitter-selector';
 import { useLiveQuery } from './use-live-query';
 import { useAccountContext } from './use-runtime';
 import { getAttachment } from '../db/attachments';
@@ -40,15 +41,7 @@ export function usePictureUri(kind, localPath) {
 
 /** Returns `selectValue(context.transfers)`, and renders again when that value changes. */
 export function useTransferSelector(selectValue) {
-  const { transfers } = useAccountContext();
-  const subscribe = useCallback(
-    (listener) => {
-      transfers.on('change', listener);
-      return () => transfers.off('change', listener);
-    },
-    [transfers],
-  );
-  return useSyncExternalStore(subscribe, () => selectValue(transfers));
+  return useEmitterSelector(useAccountContext().transfers, selectValue);
 }
 
 function getTransferState(attachment, isTransferDue) {

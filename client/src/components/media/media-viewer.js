@@ -24,7 +24,6 @@ import { PermissionDenied } from '../ui/permission-denied';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 
-
 const PICTURE_KINDS = ['image', 'video'];
 const MEDIA_TABLES = ['attachments', 'messages'];
 
