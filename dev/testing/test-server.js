@@ -1,19 +1,20 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import path from 'node:path';
 
 import { allocatePhoneNumber } from './phone-numbers';
-import { waitUntil } from './wait-until';
+import { ServiceProcess } from './service-process';
 import { HeadlessClient } from '../headless/headless-client';
 import { createNodeAdapters } from '../headless/node-adapters';
 
 export const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
+/** Returns the URL in uvicorn's `output`, once it is listening. */
+export function findServerUrl(output) {
+  return /running on (\S+)/.exec(output)?.[1];
+}
+
 /** The real server with the dev gateways, on a free port and a temporary PostgreSQL database. */
 export class TestServer {
-  /** Everything that the server has printed. */
-  output = '';
   #process;
   #clients = [];
 
@@ -23,6 +24,15 @@ export class TestServer {
     const command = [...commandPrefix, PYTHON_PATH, '-m', 'dev.main', '--temporary', ...args];
     await server.#spawnProcess(command, { HOST: '127.0.0.1', PORT: '0', ...env });
     return server;
+  }
+
+  /** Everything that the server has printed. */
+  get output() {
+    return this.#process.output;
+  }
+
+  get processId() {
+    return this.#process.processId;
   }
 
   get databaseName() {
@@ -54,21 +64,14 @@ export class TestServer {
 
   async stop() {
     await this.closeClients();
-    if (this.#process.kill()) await once(this.#process, 'exit');
+    await this.#process.stop();
   }
 
-  async #spawnProcess([executable, ...args], env) {
-    this.#process = spawn(executable, args, {
+  async #spawnProcess(command, env) {
+    this.#process = new ServiceProcess(command, {
       cwd: SERVER_DIRECTORY,
       env: { ...process.env, ...env },
     });
-    this.processId = this.#process.pid;
-    for (const stream of [this.#process.stdout, this.#process.stderr]) {
-      stream.on('data', (chunk) => (this.output += chunk));
-    }
-    this.apiUrl = await waitUntil(() => {
-      if (this.#process.exitCode !== null) throw new Error(`The server exited:\n${this.output}`);
-      return /running on (\S+)/.exec(this.output)?.[1];
-    });
+    this.apiUrl = await this.#process.start(findServerUrl);
   }
 }
