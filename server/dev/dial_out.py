@@ -72,6 +72,7 @@ class FakeCarrierGateway:
             yield call
         finally:
             call.is_hung_up = True
+            print("[fake carrier] hung up", flush=True)
 
 
 class FakeStoreGateway:

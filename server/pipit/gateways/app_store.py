@@ -100,6 +100,6 @@ class AppStoreGateway:
             signed_at = datetime.fromtimestamp(unverified["payload"]["signedDate"] / 1000, UTC)
             encoded_chain = unverified["header"]["x5c"]
             public_key = verify_certificate_chain(encoded_chain, self._root_sha256, signed_at)
-            return jwt.decode(signed_data, public_key, algorithms=["ES256"])
+            return jwt.decode(signed_data, jwt.Key.load(public_key, "ES256"), algorithms=["ES256"])
         except VERIFICATION_ERRORS as error:
             raise InvalidReceiptError("The data is not signed by the App Store") from error

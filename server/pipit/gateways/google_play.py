@@ -122,9 +122,10 @@ class GooglePlayGateway:
             "iat": issued_at,
             "exp": issued_at + ASSERTION_LIFETIME_SECONDS,
         }
+        signing_key = jwt.Key.load(self._key.private_key.get_secret_value(), "RS256")
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self._key.private_key.get_secret_value(), "RS256"),
+            "assertion": jwt.encode(claims, signing_key, "RS256"),
         }
         response = await client.post(TOKEN_URL, data=form)
         return str(response.raise_for_status().json()["access_token"])

@@ -3,13 +3,13 @@
 import csv
 import io
 import math
-import re
 import unicodedata
 from dataclasses import dataclass
 from decimal import Decimal
 
 import charset_normalizer
 import phonenumbers
+import regex
 
 from pipit.pstn.models import Rate
 
@@ -21,6 +21,7 @@ RATE_HEADINGS = [
     r"^(rate|price|cost)( ?(per ?)?min(ute)?)?( [a-z]{3})?( (per )?min(ute)?)?$",
     r"\b(rate|price|cost)\b",
 ]
+RATE_HEADING_WORDS = {"rate", "price", "cost", "per", "min", "minute", "in", "new"}
 CURRENCY_HEADINGS = [r"^currency\b"]
 CURRENCY_SYMBOLS = {"USD": "$", "EUR": "€", "GBP": "£", "INR": "₹", "JPY": "¥"}
 MINOR_UNITS_PER_MAJOR = 100
@@ -47,7 +48,7 @@ def parse_rate_file(content: bytes, currency: str, should_round_up: bool = False
     if decoded is None:
         raise RateFileError("The file is not text; save it as CSV")
     table = read_table(str(decoded))
-    require_heading_currency(table.headings[table.rate_index], currency)
+    validate_rate_heading(table.headings[table.rate_index], currency)
     rates: dict[str, Rate] = {}
     faults = []
     for row_number, cells in table.rows.items():
@@ -100,17 +101,21 @@ def clean_cell(cell: str) -> str:
 
 
 def find_columns(headings: list[str], patterns: list[str]) -> list[int]:
-    names = [" ".join(re.findall(r"[a-z]+", heading.lower())) for heading in headings]
+    names = [" ".join(regex.findall(r"[a-z]+", heading.lower())) for heading in headings]
     for pattern in patterns:
-        if indexes := [index for index, name in enumerate(names) if re.search(pattern, name)]:
+        if indexes := [index for index, name in enumerate(names) if regex.search(pattern, name)]:
             return indexes
     return []
 
 
-def require_heading_currency(heading: str, currency: str) -> None:
-    for code, symbol in CURRENCY_SYMBOLS.items():
-        if code != currency and (code in heading.upper() or symbol in heading):
-            raise RateFileError(f"Column {heading!r} is not in CREDIT_CURRENCY ({currency})")
+def validate_rate_heading(heading: str, currency: str) -> None:
+    """Refuse a heading with a word that may name another currency or unit."""
+    known_words = RATE_HEADING_WORDS | {currency.lower(), CURRENCY_SYMBOLS.get(currency)}
+    if not known_words.issuperset(regex.findall(r"\p{L}+|\p{Sc}", heading.lower())):
+        raise RateFileError(
+            f"Column {heading!r} may not be prices per minute in CREDIT_CURRENCY ({currency}); "
+            "if it is, rename it to 'rate'"
+        )
 
 
 def parse_row(table: Table, cells: list[str], currency: str, should_round_up: bool) -> Rate:
@@ -130,11 +135,13 @@ def parse_row(table: Table, cells: list[str], currency: str, should_round_up: bo
 
 
 def parse_prefix(cell: str) -> str:
-    if re.fullmatch(r"[0-9.,]+E\+?[0-9]+", cell, re.IGNORECASE):
+    if regex.fullmatch(r"[0-9.,]+E\+?[0-9]+", cell, regex.IGNORECASE):
         raise ValueError(f"prefix {cell!r} may have lost digits; format the column as text")
-    without_decimals = re.sub(r"[.,]00?$", "", cell)
-    digits = re.sub(r"[\s().,'-]", "", without_decimals).removeprefix("+").removeprefix("00")
-    if not re.fullmatch(r"[1-9][0-9]{0,14}", digits):
+    if regex.search(r", |[0-9]{4},|,[0-9]{4}|[0-9]{3} ?- ?[0-9]{4}", cell):
+        raise ValueError(f"prefix {cell!r} may be a list or a range; write one prefix in each row")
+    without_decimals = regex.sub(r"[.,]00?$", "", cell)
+    digits = regex.sub(r"[\s().,'-]", "", without_decimals).removeprefix("+").removeprefix("00")
+    if not regex.fullmatch(r"[1-9][0-9]{0,14}", digits):
         raise ValueError(f"prefix {cell!r} must be 1 to 15 digits, starting with a country code")
     if not any(
         int(digits[:length]) in phonenumbers.COUNTRY_CODE_TO_REGION_CODE for length in (1, 2, 3)
@@ -146,9 +153,9 @@ def parse_prefix(cell: str) -> str:
 def parse_price(cell: str, currency: str, should_round_up: bool) -> int:
     """Convert a price in major units, with a decimal point or comma, to minor units."""
     number = cell.upper().replace(currency, "").strip(f" {CURRENCY_SYMBOLS.get(currency, '')}")
-    if not re.fullmatch(r"[0-9]*[.,]?[0-9]+(E[+-]?[0-9]{1,2})?", number):
+    if not regex.fullmatch(r"[0-9]*[.,]?[0-9]+(E[+-]?[0-9]{1,2})?", number):
         raise ValueError(f"rate {cell!r} is not a price in {currency}, such as 0.02")
-    if re.fullmatch(r"[1-9][0-9]{0,2}[.,][0-9]{3}", number):
+    if regex.fullmatch(r"[1-9][0-9]{0,2}[.,][0-9]{3}", number):
         raise ValueError(f"rate {cell!r} may have a thousands separator; use 2 or 4 decimals")
     price_minor = Decimal(number.replace(",", ".")) * MINOR_UNITS_PER_MAJOR
     if not 0 < price_minor <= MAX_RATE_MINOR:
