@@ -13,7 +13,7 @@ import { maps } from './maps';
 import { fileExport, files, temporaryFiles } from './files';
 import { mediaCodec } from './media-codec';
 import { network } from './network';
-import { fileCrypto } from '../web-file-crypto';
+import { fileCrypto } from './file-crypto';
 import { overrides } from './overrides';
 import { webRtc } from './web-rtc';
 import { createFakeBilling } from '../fakes/billing';

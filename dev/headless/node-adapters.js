@@ -7,7 +7,7 @@ import { FakeCallAudio, FakeForegroundService } from '../fakes/call-devices';
 import { createHttpClient } from '../../client/src/api/http-client';
 import { openRelaySocket } from '../../client/src/sockets/relay-socket';
 import { systemClock } from '../../client/src/utils/clock';
-import { fileCrypto } from '../web-file-crypto';
+import { fileCrypto } from './file-crypto';
 
 /**
  * Returns the adapters of a headless phone. Its data is in `dataDirectory`, or else in memory.

@@ -1,4 +1,5 @@
 import { getContactFirstName } from '../../contacts/names';
+import { describeAttachment } from '../media/describe-attachment';
 import { describeSticker } from '../stickers/describe-sticker';
 
 /** Returns `message` as plain text, for previews and system messages. */
@@ -14,6 +15,10 @@ export function describeMessage(t, message, conversation) {
       return describeSticker(t, message.details.name);
     case 'location':
       return t('location.title');
+    case 'image':
+    case 'video':
+    case 'document':
+      return describeAttachment(t, message);
     case 'unsupported':
       return t('conversation.unsupported');
     default:

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Bubble } from './bubble';
 import { MessageText } from './message-text';
+import { DocumentBubble } from '../media/document-bubble';
+import { PictureBubble } from '../media/picture-bubble';
 import { LocationBubble } from '../location/location-bubble';
 import { StickerBubble } from '../stickers/sticker-bubble';
 import { VoiceBubble } from '../voice/voice-bubble';
@@ -27,6 +29,9 @@ function UnsupportedBubble({ message, isContinuation }) {
 
 const BUBBLES_BY_KIND = {
   text: TextBubble,
+  image: PictureBubble,
+  video: PictureBubble,
+  document: DocumentBubble,
   voice: VoiceBubble,
   sticker: StickerBubble,
   location: LocationBubble,

@@ -5,6 +5,7 @@ import { StatusBanners } from '../../../../src/components/app/status-banners';
 import { Composer } from '../../../../src/components/chat/composer';
 import { ConversationHeader } from '../../../../src/components/chat/conversation-header';
 import { MessageList } from '../../../../src/components/chat/message-list';
+import { MeteredWifiPrompt } from '../../../../src/components/media/metered-wifi-prompt';
 import { BlockedNotice } from '../../../../src/components/privacy/blocked-notice';
 import { StrangerNotice } from '../../../../src/components/privacy/stranger-notice';
 import { Screen } from '../../../../src/components/ui/screen';
@@ -24,6 +25,7 @@ export default function ConversationScreen() {
       <View className="flex-1 bg-background-chat">
         <StatusBanners className="mx-3 mt-2" />
         <StrangerNotice conversation={conversation} />
+        <MeteredWifiPrompt />
         <MessageList conversation={conversation} />
       </View>
       {conversation.blockedAt ? (
