@@ -4,6 +4,15 @@ import sqlite from 'node-sqlite3-wasm';
 
 const IN_MEMORY = ':memory:';
 
+function openDatabaseFile(filePath) {
+  // The library locks with a directory, which a killed process leaves behind.
+  rmSync(`${filePath}.lock`, { force: true, recursive: true });
+  const connection = new sqlite.Database(filePath);
+  // After a kill it recovers a write-ahead log, but does not roll back a journal.
+  connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+  return connection;
+}
+
 /** The database adapter under Node. An in-memory database lasts until it is deleted. */
 export class SqliteStorage {
   #filePath;
@@ -14,10 +23,10 @@ export class SqliteStorage {
   }
 
   async openDriver() {
-    // The library locks with a directory, which a killed process leaves behind.
-    if (this.#filePath !== IN_MEMORY)
-      rmSync(`${this.#filePath}.lock`, { force: true, recursive: true });
-    this.#connection ??= new sqlite.Database(this.#filePath);
+    this.#connection ??=
+      this.#filePath === IN_MEMORY
+        ? new sqlite.Database(IN_MEMORY)
+        : openDatabaseFile(this.#filePath);
     let connection = this.#connection;
     return {
       execAsync: async (sql) => connection.exec(sql),

@@ -1,8 +1,5 @@
-import asyncio
-
 import httpx
 import pytest
-import uvicorn
 from sqlmodel import SQLModel
 
 from dev.database import create_temporary_database
@@ -10,9 +7,9 @@ from dev.fakes import FakePushGateway, FakeSmsGateway
 from pipit.app import create_app
 from pipit.gateways import Gateways
 from pipit.settings import Settings
-from pipit.uvicorn_config import create_uvicorn_config
 from tests.accounts import ALICE_PHONE, BOB_PHONE, sign_in_account
 from tests.relay_socket import RelaySocket
+from tests.running_server import run_server
 
 
 @pytest.fixture(scope="session")
@@ -50,13 +47,8 @@ async def app(settings, gateways):
 
 @pytest.fixture
 async def server_port(app, settings):
-    server = uvicorn.Server(create_uvicorn_config(app, settings, log_config=None))
-    task = asyncio.create_task(server.serve())
-    while not server.started and not task.done():  # noqa: ASYNC110 (uvicorn offers no event)
-        await asyncio.sleep(0.005)
-    yield server.servers[0].sockets[0].getsockname()[1]
-    server.should_exit = True
-    await task
+    async with run_server(app, settings) as port:
+        yield port
 
 
 @pytest.fixture
