@@ -35,6 +35,10 @@ export class TestServer {
     return this.#process.processId;
   }
 
+  get blobDirectory() {
+    return /Storing blobs in (.+)/.exec(this.output)[1];
+  }
+
   get databaseName() {
     return /pipit_test_\w+/.exec(this.output)[0];
   }
