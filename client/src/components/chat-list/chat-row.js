@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/use-format';
 import { ConversationAvatar } from '../chat/conversation-avatar';
 import { describeMessage } from '../chat/describe-message';
 import { StatusIcon } from '../chat/status-icon';
+import { getSenderPrefix } from '../groups/sender-prefix';
 import { Tag } from '../ui/tag';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
@@ -61,6 +62,7 @@ export function ChatRow({ conversation }) {
         </View>
         <View className="flex-row items-center gap-2">
           <Text variant="preview" color="text-muted" numberOfLines={1} className="flex-1">
+            {getSenderPrefix(t, conversation)}
             {describeMessage(t, lastMessage, conversation).replace(/\s+/g, ' ')}
           </Text>
           {pendingCount > 0 && <PendingTag count={pendingCount} />}

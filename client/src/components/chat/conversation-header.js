@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ConversationAvatar } from './conversation-avatar';
 import { getConversationName } from '../../contacts/names';
 import { CallButtons } from '../call/call-buttons';
+import { GroupInfoButton } from '../groups/group-info-button';
 import { BackButton } from '../ui/header';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -23,12 +24,15 @@ export function ConversationHeader({ conversation }) {
           <View className="max-w-full flex-row items-center gap-1">
             <Icon as={Lock} color="text-muted" size={11} />
             <Text variant="caption" color="text-muted" numberOfLines={1} className="shrink">
-              {t('conversation.encrypted')}
+              {conversation.ownRole
+                ? t('groups.memberCount', { count: conversation.memberCount })
+                : t('conversation.encrypted')}
             </Text>
           </View>
         </View>
       </View>
       {conversation.type === 'direct' && <CallButtons peerId={conversation.id} />}
+      {conversation.type === 'group' && <GroupInfoButton groupId={conversation.id} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { getContactFirstName } from '../../contacts/names';
+import { describeNotice } from '../groups/describe-notice';
 import { describeAttachment } from '../media/describe-attachment';
 import { describeSticker } from '../stickers/describe-sticker';
 
@@ -6,6 +7,7 @@ import { describeSticker } from '../stickers/describe-sticker';
 export function describeMessage(t, message, conversation) {
   switch (message.kind) {
     case 'system':
+      if (conversation.type === 'group') return describeNotice(t, message.details);
       return t(`conversation.system.${message.details.type}`, {
         name: getContactFirstName(conversation),
       });

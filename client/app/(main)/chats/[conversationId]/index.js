@@ -6,11 +6,21 @@ import { Composer } from '../../../../src/components/chat/composer';
 import { ConversationHeader } from '../../../../src/components/chat/conversation-header';
 import { MessageList } from '../../../../src/components/chat/message-list';
 import { MeteredWifiPrompt } from '../../../../src/components/media/metered-wifi-prompt';
+import {
+  FormerMemberNotice,
+  isFormerMember,
+} from '../../../../src/components/groups/former-member-notice';
 import { BlockedNotice } from '../../../../src/components/privacy/blocked-notice';
 import { StrangerNotice } from '../../../../src/components/privacy/stranger-notice';
 import { Screen } from '../../../../src/components/ui/screen';
 import { useConversation, useConversationVisibility } from '../../../../src/hooks/use-conversation';
 import { useVoiceNoteInterruption } from '../../../../src/hooks/use-voice-notes';
+
+function ConversationFooter({ conversation }) {
+  if (conversation.blockedAt) return <BlockedNotice contact={conversation} />;
+  if (isFormerMember(conversation)) return <FormerMemberNotice />;
+  return <Composer conversation={conversation} />;
+}
 
 export default function ConversationScreen() {
   const { conversationId } = useLocalSearchParams();
@@ -28,11 +38,7 @@ export default function ConversationScreen() {
         <MeteredWifiPrompt />
         <MessageList conversation={conversation} />
       </View>
-      {conversation.blockedAt ? (
-        <BlockedNotice contact={conversation} />
-      ) : (
-        <Composer conversation={conversation} />
-      )}
+      <ConversationFooter conversation={conversation} />
     </Screen>
   );
 }
