@@ -16,14 +16,6 @@ export function updateCall(db, { id, media, state, durationSec, bytesUsed }) {
   );
 }
 
-export function setCallCost(db, id, { costMinor, currency }) {
-  return db.run('UPDATE calls SET costMinor = ?, currency = ? WHERE id = ?', [
-    costMinor,
-    currency,
-    id,
-  ]);
-}
-
 export function deleteCall(db, id) {
   return db.run('DELETE FROM calls WHERE id = ?', [id]);
 }

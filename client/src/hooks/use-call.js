@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useEmitterSelector } from './use-emitter-selector';
 import { useLiveQuery } from './use-live-query';
 import { useAccountContext } from './use-runtime';
 import { placeCall } from '../calls/outgoing-calls';
@@ -18,15 +19,7 @@ export function openCallScreen() {
 
 /** Returns `selectValue(context.calls)`, and renders again when that value changes. */
 export function useCallSelector(selectValue) {
-  const { calls } = useAccountContext();
-  const subscribe = useCallback(
-    (listener) => {
-      calls.on('change', listener);
-      return () => calls.off('change', listener);
-    },
-    [calls],
-  );
-  return useSyncExternalStore(subscribe, () => selectValue(calls));
+  return useEmitterSelector(useAccountContext().calls, selectValue);
 }
 
 /** True from the first ring to the end of a call, while it owns the phone's audio session. */
