@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { dumpServerDatabase, listEncodings, recordTraffic } from './support/inspection';
+import {
+  dumpServerDatabase,
+  listEncodings,
+  readStoredBlobs,
+  recordTraffic,
+} from './support/inspection';
+import { exportFile, sendDocumentFile } from './support/media';
 
 const SECRET_TEXT = 'The spare key is under the blue flowerpot';
 
@@ -33,6 +39,40 @@ test('no message text appears in traffic, the database or the logs', async ({
     server.output,
   ].join();
   for (const encoding of listEncodings(SECRET_TEXT)) expect(observed).not.toContain(encoding);
+});
+
+test('no file content or name appears in traffic, the stored blob or the database', async ({
+  installPhone,
+  server,
+}) => {
+  const fileName = 'Where the spare key is.txt';
+  const content = Buffer.from(SECRET_TEXT.repeat(100));
+  const [amara, ben] = await Promise.all([
+    installPhone('Amara Sample'),
+    installPhone('Ben Example'),
+  ]);
+  const traffic = recordTraffic([amara.page, ben.page]);
+  await Promise.all([amara.signUp(), ben.signUp()]);
+  await amara.startChat(ben);
+  await sendDocumentFile(amara, fileName, content);
+  await ben.openChat(fileName);
+  const blobs = readStoredBlobs(server);
+  const dumpWhileStored = dumpServerDatabase(server);
+  await ben.getButton('Download').click();
+  const received = await exportFile(ben, ben.getRow(fileName));
+  const recordedTraffic = await traffic.readAll();
+
+  // These show that the recordings are real.
+  expect(received.buffer.equals(content)).toBe(true);
+  expect(blobs.some((blob) => blob.length > content.length && recordedTraffic.includes(blob))).toBe(
+    true,
+  );
+
+  const observed = [recordedTraffic, ...blobs, dumpWhileStored, server.output].join();
+  const leaks = [SECRET_TEXT, fileName]
+    .flatMap(listEncodings)
+    .filter((encoding) => observed.includes(encoding));
+  expect(leaks).toEqual([]);
 });
 
 test('the logs hold no number, hash, code or token', async ({ installPhone, server }) => {

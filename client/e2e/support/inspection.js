@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 /** Records every WebSocket frame and API request of `pages`. */
 export function recordTraffic(pages) {
@@ -25,6 +27,12 @@ export function dumpServerDatabase(server) {
   const url = new URL(process.env.DATABASE_URL?.replace('+psycopg', '') ?? 'postgresql:///');
   url.pathname = server.databaseName;
   return execFileSync('pg_dump', ['--data-only', url.href], { encoding: 'utf8' });
+}
+
+export function readStoredBlobs({ blobDirectory }) {
+  return readdirSync(blobDirectory).map((name) =>
+    readFileSync(path.join(blobDirectory, name), 'latin1'),
+  );
 }
 
 /** Returns `text` as plain text, as hex, and as base64 at each of its three alignments. */
