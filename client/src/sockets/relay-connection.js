@@ -1,6 +1,7 @@
 import EventEmitter from 'eventemitter3';
 
 import { MINUTE_MS } from '../constants/time';
+import { splitIntoBatches } from '../utils/arrays';
 import { getBackoffMs } from '../utils/backoff';
 
 const CONNECT_TIMEOUT_MS = MINUTE_MS;
@@ -64,10 +65,16 @@ export class RelayConnection extends EventEmitter {
     // Retries stay 'offline', so that the banner does not flicker.
     if (this.#failureCount === 0) this.#setStatus('connecting');
     this.#setTimer(() => this.#retryAfterBackoff(), CONNECT_TIMEOUT_MS);
-    socket.onAny((event, ...args) => this.emit(event, ...args));
+    socket.onAny((event, ...args) => this.#handleRelayEvent(event, args));
     socket.on('connect', () => this.#handleConnect());
     socket.on('disconnect', () => this.#retryAfterBackoff());
     socket.on('connect_error', (error) => this.#handleConnectError(error));
+  }
+
+  #handleRelayEvent(event, args) {
+    // The relay joins a group's replies into one frame, as pairs of a peer id and an envelope.
+    const argumentLists = event === 'msg:deliver' ? splitIntoBatches(args, 2) : [args];
+    for (const argumentList of argumentLists) this.emit(event, ...argumentList);
   }
 
   #handleConnect() {
