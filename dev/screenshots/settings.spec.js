@@ -22,6 +22,7 @@ test('settings', async ({ createPhone, server }) => {
   await openSettings(phone);
   await captureSubscreen(phone, 'Storage', 'settings-storage-empty');
   await deliverDocument(chat, 840_000);
+  await expect(phone.getRow('Storage')).toContainText('840 KB');
   await captureScreen(phone, 'settings');
   await captureSubscreen(phone, 'Riley Sample', 'settings-profile');
   await captureSubscreen(phone, 'Auto-download', 'settings-auto-download');

@@ -15,19 +15,23 @@ export async function listUnknownUserIds(db, userIds) {
   return rows.map((row) => row.value);
 }
 
-/** Stores the server's `profile`. A changed identity key clears `verifiedKey`. */
+/**
+ * Stores the server's `profile`. A changed identity key clears `verifiedKey`, and a new account of
+ * a blocked number is blocked too.
+ */
 export function saveContactProfile(db, profile, fetchedAt) {
   const { id, phoneE164, displayName, avatarRef, publicIdentityKey } = profile;
   return db.run(
-    `INSERT INTO contacts (userId, phoneE164, displayName, avatarRef, publicIdentityKey, fetchedAt)
-     VALUES (?, ?, ?, ?, ?, ?)
+    `INSERT INTO contacts
+       (userId, phoneE164, displayName, avatarRef, publicIdentityKey, fetchedAt, blockedAt)
+     VALUES (?, ?, ?, ?, ?, ?, (SELECT MAX(blockedAt) FROM contacts WHERE phoneE164 = ?))
      ON CONFLICT DO UPDATE SET
        displayName = excluded.displayName,
        avatarRef = excluded.avatarRef,
        verifiedKey = verifiedKey AND publicIdentityKey = excluded.publicIdentityKey,
        publicIdentityKey = excluded.publicIdentityKey,
        fetchedAt = excluded.fetchedAt`,
-    [id, phoneE164, displayName, avatarRef, publicIdentityKey, fetchedAt],
+    [id, phoneE164, displayName, avatarRef, publicIdentityKey, fetchedAt, phoneE164],
   );
 }
 

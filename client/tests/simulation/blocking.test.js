@@ -1,6 +1,8 @@
 import { exchangeText, setUpTwoPhones } from './two-phones';
 import { DAY_MS, HOUR_MS } from '../../src/constants/time';
 import { blockContact, unblockContact } from '../../src/contacts/blocking';
+import { getConversation } from '../../src/db/conversations';
+import { createGroup, renameGroup } from '../../src/messaging/groups/actions';
 
 const fixture = setUpTwoPhones();
 let simulation;
@@ -76,6 +78,40 @@ describe('after a blocked peer has written', () => {
     const newPhone = await simulation.createPhone('Bob', bob.phoneE164);
     await exchangeText(simulation, newPhone, alice, 'from the new phone');
     expect(await alice.listTexts(bob.userId)).toEqual(['before']);
+  });
+
+  test('the block also applies to a new account with the same number', async () => {
+    bob.setOnline(false);
+    simulation.server.users.delete(bob.userId);
+    const newAccount = await simulation.createPhone('Bob', bob.phoneE164);
+    await exchangeText(simulation, newAccount, alice, 'from the new account');
+    expect(await alice.listTexts(newAccount.userId)).toEqual([]);
+  });
+});
+
+describe('in a group whose admin is blocked', () => {
+  let groupId;
+
+  beforeEach(async () => {
+    const group = { title: 'Hikers', memberIds: [alice.userId] };
+    groupId = await simulation.advanceUntilSettled(createGroup(bob.context, group));
+    await simulation.advanceTime();
+    await blockContact(alice.context, bob.userId);
+  });
+
+  test('an unblock applies their state change and discards their message', async () => {
+    await bob.sendText(groupId, 'while blocked');
+    await simulation.advanceUntilSettled(renameGroup(bob.context, groupId, 'Climbers'));
+    await simulation.advanceTime();
+    await unblockBob();
+    expect((await getConversation(alice.context.database, groupId)).title).toBe('Climbers');
+    expect(await alice.listTexts(groupId)).toEqual([]);
+  });
+
+  test('the user’s own message still reaches them', async () => {
+    await alice.sendText(groupId, 'to everyone');
+    await simulation.advanceTime();
+    expect(await bob.listTexts(groupId)).toEqual(['to everyone']);
   });
 });
 

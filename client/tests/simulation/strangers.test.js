@@ -2,14 +2,15 @@ import { exchangeText, setUpTwoPhones } from './two-phones';
 import { blockContact } from '../../src/contacts/blocking';
 import { isTrustedSender } from '../../src/contacts/strangers';
 import { acceptContact } from '../../src/db/contacts';
+import { createGroup } from '../../src/messaging/groups/actions';
 
 const fixture = setUpTwoPhones();
 
-function isBobTrusted() {
+function isBobTrusted(conversationId = fixture.bob.userId) {
   const { alice, bob } = fixture;
   return isTrustedSender(alice.context.database, {
     senderId: bob.userId,
-    conversationId: bob.userId,
+    conversationId,
   });
 }
 
@@ -46,4 +47,14 @@ test('a sender in the address book is trusted without a visit to New chat', asyn
   };
   await exchangeText(simulation, bob, alice, 'Hello');
   expect(await isBobTrusted()).toBe(true);
+});
+
+test('in a group, a stranger is trusted once the user has written there', async () => {
+  const { simulation, alice, bob } = fixture;
+  const group = { title: 'Offers', memberIds: [alice.userId] };
+  const groupId = await simulation.advanceUntilSettled(createGroup(bob.context, group));
+  await simulation.advanceTime();
+  expect(await isBobTrusted(groupId)).toBe(false);
+  await alice.sendText(groupId, 'Hi');
+  expect(await isBobTrusted(groupId)).toBe(true);
 });

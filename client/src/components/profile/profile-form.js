@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { DiscardGuard } from './discard-guard';
 import { pickAvatarImage } from './pick-avatar';
 import { saveOwnProfile } from '../../account/profile';
 import { DISPLAY_NAME_LIMIT } from '../../constants/limits';
@@ -18,6 +17,7 @@ import { Avatar } from '../ui/avatar';
 import { Banner, ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { DataChip } from '../ui/data-chip';
+import { DiscardGuard } from '../ui/discard-guard';
 import { NameField } from '../ui/name-field';
 import { FormBody } from '../ui/screen';
 import { Text } from '../ui/text';
@@ -97,7 +97,9 @@ export function ProfileForm({ submitLabel, onSaved, children }) {
         error={hasSubmitted && displayName === '' && t('profile.nameMissing')}
       />
       <ErrorBanner error={saveProfile.error} />
-      {!isNewProfile && hasChanges && !saveProfile.isPending && <DiscardGuard />}
+      {!isNewProfile && hasChanges && !saveProfile.isPending && (
+        <DiscardGuard keyPrefix="profile.discard" />
+      )}
     </FormBody>
   );
 }

@@ -5,20 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { SettingsSection } from './settings-page';
-import {
-  DATA_SAVER_PHOTO_BYTES,
-  DATA_SAVER_VIDEO_BYTES_PER_SECOND,
-  VOICE_NOTE_BYTES_PER_SECOND,
-} from '../../constants/data-costs';
+import { VOICE_NOTE_BYTES_PER_SECOND } from '../../constants/data-costs';
 import { getMaxAutoDownloadBytes } from '../../media/auto-download';
+import { QUALITY_LEVELS, TYPICAL_PHOTO_BYTES } from '../../media/quality';
 import { MenuRow } from '../ui/card';
 import { DataChip } from '../ui/data-chip';
 
 const METERED_NETWORK = { isExpensive: true };
 const EXAMPLES = [
   { kind: 'voice', icon: Mic, byteCount: 20 * VOICE_NOTE_BYTES_PER_SECOND },
-  { kind: 'image', icon: ImageIcon, byteCount: DATA_SAVER_PHOTO_BYTES },
-  { kind: 'video', icon: Video, byteCount: 60 * DATA_SAVER_VIDEO_BYTES_PER_SECOND },
+  { kind: 'image', icon: ImageIcon, byteCount: TYPICAL_PHOTO_BYTES.dataSaver },
+  { kind: 'video', icon: Video, byteCount: (60 * QUALITY_LEVELS.dataSaver.bitsPerSecond) / 8 },
 ];
 
 /** Applies the mobile-data rule to typical attachments. */
