@@ -5,6 +5,3 @@ export const TEXT_MESSAGE_BYTES = 500;
 export const VOICE_NOTE_BYTES_PER_SECOND = 16_000 / 8;
 export const VOICE_CALL_MINUTES_PER_MB = 7;
 export const DIAL_OUT_BYTES_PER_MINUTE = 200_000;
-/** A typical photo and the video cap, both under Data saver. */
-export const DATA_SAVER_PHOTO_BYTES = 90_000;
-export const DATA_SAVER_VIDEO_BYTES_PER_SECOND = 500_000 / 8;
