@@ -8,6 +8,7 @@ import socketio
 from starlette import status
 from starlette.types import Send
 
+from pipit.relay.reply_batcher import ReplyBatcher
 from pipit.relay.throttling import TokenBucket
 from pipit.relay.websocket import close_websocket
 
@@ -30,7 +31,7 @@ class SocketRouter:
     """Routes within one process. RedisSocketRouter extends it to several."""
 
     def __init__(self, socket_server: socketio.AsyncServer) -> None:
-        self._socket_server = socket_server
+        self._reply_batcher = ReplyBatcher(socket_server)
         self._connections: dict[str, Connection] = {}
         self._observers: dict[str, Callable[..., None]] = {}
 
@@ -63,7 +64,7 @@ class SocketRouter:
             return False
         if observer := self._observers.get(event):
             observer(user_id, *arguments)
-        await self._socket_server.emit(event, arguments, to=connection.socket_id)
+        await self._reply_batcher.emit_event(connection.socket_id, event, arguments)
         return True
 
     async def disconnect_user(self, user_id: str) -> None:
