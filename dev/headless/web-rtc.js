@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 
 import { buildSdp } from '../../client/src/calls/sdp';
 
-const DESCRIPTION = {
+export const SAMPLE_DESCRIPTION = {
+  iceUfrag: 'ufrag',
   icePassword: 'headlessIcePassword0000',
   fingerprint: new Uint8Array(32),
   opusPayloadType: 111,
@@ -60,7 +61,7 @@ class FakePeerConnection extends EventTarget {
   }
 
   async setLocalDescription() {
-    const description = { ...DESCRIPTION, iceUfrag: this.#iceUfrag };
+    const description = { ...SAMPLE_DESCRIPTION, iceUfrag: this.#iceUfrag };
     this.localDescription = { sdp: buildSdp(description, 'offer', { sendsVideo: true }) };
     this.dispatchEvent(new Event('icecandidate'));
     this.#connectIfNegotiated();

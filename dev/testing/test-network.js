@@ -46,9 +46,15 @@ class Host {
     return address;
   }
 
-  /** Discards every packet that this host sends to `address`. */
+  /** Moves this host to a new address, as a change of network does. */
+  replaceAddress() {
+    this.#runIpCommand('address', 'delete', `${this.address}/24`, 'dev', this.deviceName);
+    this.address = this.addAddress();
+  }
+
+  /** Removes this host's route to `address`. */
   blockAddress(address) {
-    this.#runIpCommand('route', 'add', 'blackhole', address);
+    this.#runIpCommand('route', 'add', 'unreachable', address);
   }
 
   #runIpCommand(...args) {

@@ -53,6 +53,13 @@ export async function endCall(phone) {
   await phone.getButton('End').waitFor({ state: 'hidden' });
 }
 
+export function switchToCellular({ page }) {
+  return page.evaluate(() => {
+    globalThis.previewOverrides.network = { type: 'cellular' };
+    window.dispatchEvent(new Event('online'));
+  });
+}
+
 /** Opens a drawer entry from a conversation. */
 export async function openDrawerEntry(phone, name) {
   await phone.goBack();

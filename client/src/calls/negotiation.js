@@ -40,7 +40,7 @@ export class Negotiation {
   async applyRemote({ generation, description }, videoFlow) {
     const peerConnection = this.#peerConnection;
     const type = this.#isCaller ? 'answer' : 'offer';
-    const sdp = buildSdp(description, type, videoFlow);
+    const sdp = buildSdp({ ...description, generation }, type, videoFlow);
     if (generation < this.#generation || sdp === this.#appliedSdp) return;
     if (this.#isCaller) {
       await peerConnection.setLocalDescription();

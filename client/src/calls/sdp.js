@@ -73,15 +73,19 @@ function listTransportLines({ iceUfrag, icePassword, fingerprint }, type) {
   ];
 }
 
-function formatCandidate({ priority, address, port, type }, index) {
-  return `a=candidate:${index} 1 udp ${priority} ${address} ${port} typ ${type}`;
+function listCandidateLines({ candidates, generation }) {
+  // libwebrtc leaves the old route after an ICE restart only for a later generation.
+  return candidates.map(
+    ({ priority, address, port, type }, index) =>
+      `a=candidate:${index} 1 udp ${priority} ${address} ${port} typ ${type} generation ${generation}`,
+  );
 }
 
 function buildAudioSection(description, type) {
   const section = joinLines([
     `m=audio 9 UDP/TLS/RTP/SAVPF ${description.opusPayloadType}`,
     ...listTransportLines(description, type),
-    ...description.candidates.map(formatCandidate),
+    ...listCandidateLines(description),
     'a=mid:0',
     'a=sendrecv',
     `a=rtpmap:${description.opusPayloadType} opus/48000/2`,

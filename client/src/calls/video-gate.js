@@ -8,7 +8,8 @@ const RESUME_BITRATE = 130_000;
 const MIN_PAUSE_MS = 6 * SECOND_MS;
 // The estimate is stale until the peer's feedback on the probe has arrived.
 const MIN_PROBE_MS = 3 * SECOND_MS;
-const MAX_PROBE_MS = 20 * SECOND_MS;
+// libwebrtc measures the link when video restarts, and raises its estimate only slowly afterwards.
+const MAX_PROBE_MS = 8 * SECOND_MS;
 
 /**
  * Decides from link samples whether this phone sends video. The bandwidth estimate rises only

@@ -1,0 +1,79 @@
+import {
+  connectCall,
+  createCallers,
+  endCall,
+  expectMediaToArrive,
+  getSwitch,
+  openDrawerEntry,
+  readLoggedBytes,
+  readStats,
+  switchToCellular,
+  waitForActiveCall,
+} from './support/calls';
+import { expect, test } from './support/fixtures';
+
+test('a voice call carries sound both ways, is logged, and its entry calls back', async ({
+  createPhone,
+}) => {
+  const [amara, ben] = await createCallers(createPhone);
+  await amara.getButton('Voice call').click();
+  await expect(amara.getText('Ringing…')).toBeVisible();
+  await expect(ben.getText('Incoming voice call')).toBeVisible();
+  await expect(ben.getText('≈143 KB a minute')).toBeVisible();
+  await ben.getButton('Accept').click();
+  await waitForActiveCall(amara, ben);
+  for (const phone of [amara, ben]) await expectMediaToArrive(phone, 'audio');
+
+  await endCall(ben);
+  await openDrawerEntry(amara, 'Calls');
+  expect(await readLoggedBytes(amara)).toBeGreaterThan(0);
+  await amara.getRow(/Voice · 0:\d\d/).click();
+  await ben.getButton('Decline').click();
+  await expect(amara.getText('Ben can’t talk right now.')).toBeVisible();
+  await amara.getButton('Close').click();
+  await expect(amara.getRow('Declined voice call')).toBeVisible();
+});
+
+test('chat stays usable while a muted call is minimised', async ({ createPhone }) => {
+  const [amara, ben] = await createCallers(createPhone);
+  await connectCall(amara, ben);
+  await getSwitch(amara, 'Mute').click();
+  await amara.getButton('Minimise call').click();
+  await amara.sendText('One moment');
+  await expect(amara.getStatus('One moment', 'Delivered')).toBeVisible();
+  await amara.getButton('Return to the call with Ben Example').click();
+  await expect(getSwitch(amara, 'Mute')).toBeChecked();
+  await expectMediaToArrive(amara, 'audio');
+});
+
+test('a change from Wi-Fi to cellular on either side restarts ICE in the same call', async ({
+  createPhone,
+}) => {
+  const phones = await createCallers(createPhone);
+  await connectCall(...phones);
+  for (const phone of phones) {
+    const readPairId = async () => (await readStats(phone, 'transport')).selectedCandidatePairId;
+    const initialPairId = await readPairId();
+    await switchToCellular(phone);
+    await expect.poll(readPairId).not.toBe(initialPairId);
+    await waitForActiveCall(...phones);
+    await expectMediaToArrive(phone, 'audio');
+  }
+});
+
+test('a call explains a denied microphone, and a missing connection', async ({
+  createPhone,
+  server,
+}) => {
+  const overrides = { deniedPermissions: ['microphone'] };
+  const amara = await createPhone('Amara Sample', { overrides });
+  await amara.startChat(await server.createClient('Ben Example'));
+  await amara.getButton('Voice call').click();
+  await expect(amara.getText('The microphone is off for Pipit')).toBeVisible();
+  await expect(amara.getButton('Open settings')).toBeVisible();
+  await amara.getButton('Close').click();
+
+  await amara.setOnline(false);
+  await amara.getButton('Voice call').click();
+  await expect(amara.getText('No connection')).toBeVisible();
+});

@@ -1,0 +1,77 @@
+import { captureScreen } from './capture';
+import {
+  connectCall,
+  createCallers,
+  endCall,
+  expectMediaToArrive,
+  getSwitch,
+  openDrawerEntry,
+  waitForActiveCall,
+} from '../../client/e2e/support/calls';
+import { test } from '../../client/e2e/support/fixtures';
+
+/** Makes the page's bandwidth estimate as low as that of a 2G link. */
+function lowerBandwidthEstimate({ page }) {
+  return page.evaluate(() => {
+    const { peerConnection } = globalThis;
+    const getStats = peerConnection.getStats.bind(peerConnection);
+    const lowerEstimate = ([id, stats]) => [id, { ...stats, availableOutgoingBitrate: 50_000 }];
+    peerConnection.getStats = async () => new Map([...(await getStats())].map(lowerEstimate));
+  });
+}
+
+test('voice calls and the Calls log', async ({ createPhone }) => {
+  const [amara, ben] = await createCallers(createPhone);
+  await ben.getButton('Open menu').click();
+  await ben.getButton('Calls').click();
+  await captureScreen(ben, 'calls-empty');
+
+  await amara.getButton('Voice call').click();
+  await ben.getButton('Accept').waitFor();
+  await Promise.all([captureScreen(amara, 'call-ringing'), captureScreen(ben, 'call-incoming')]);
+  await ben.getButton('Accept').click();
+  await waitForActiveCall(amara, ben);
+  await amara.getText(/^0:1\d$/).waitFor();
+  await captureScreen(amara, 'call-voice');
+  await amara.getButton('Minimise call').click();
+  await captureScreen(amara, 'call-minimised');
+  await endCall(ben);
+
+  await amara.getButton('Video call').click();
+  await ben.getButton('Decline').click();
+  await captureScreen(amara, 'call-declined');
+  await amara.getButton('Call again').click();
+  await ben.getButton('Accept').waitFor();
+  await captureScreen(ben, 'call-incoming-video');
+  await endCall(amara);
+  await ben.getRow('Missed video call').waitFor();
+  await captureScreen(ben, 'calls-log');
+
+  await amara.setOnline(false);
+  await amara.getButton('Voice call').click();
+  await captureScreen(amara, 'call-offline');
+});
+
+test('video calls', async ({ createPhone }) => {
+  const [amara, ben] = await createCallers(createPhone);
+  await connectCall(amara, ben);
+  await getSwitch(amara, 'Video').click();
+  await ben.getButton('Accept video').waitFor();
+  await captureScreen(ben, 'call-video-prompt');
+  await captureScreen(amara, 'call-video-waiting');
+  await getSwitch(ben, 'Video').click();
+  await expectMediaToArrive(ben, 'video');
+  await captureScreen(ben, 'call-video');
+  await Promise.all([amara, ben].map(lowerBandwidthEstimate));
+  await ben.getText('Audio only').waitFor();
+  await captureScreen(ben, 'call-video-paused');
+  await ben.page.setViewportSize({ width: 320, height: 568 });
+  await captureScreen(ben, 'call-small-phone');
+});
+
+test('a denied microphone', async ({ createPhone }) => {
+  const overrides = { deniedPermissions: ['microphone'] };
+  const [amara] = await createCallers(createPhone, { overrides });
+  await amara.getButton('Voice call').click();
+  await captureScreen(amara, 'call-microphone-denied');
+});
