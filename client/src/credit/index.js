@@ -11,5 +11,6 @@ export function attachCredit(context) {
   if (!adapters.billing) return;
   const redeemPurchases = () => tasks.run(() => context.creditAccount.redeemPurchases());
   connection.on('connect', redeemPurchases);
+  events.on('foregroundChanged', (isForeground) => isForeground && redeemPurchases());
   events.on('stop', adapters.billing.subscribe(redeemPurchases));
 }

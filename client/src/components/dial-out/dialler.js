@@ -54,34 +54,37 @@ export function Dialler({ dialler }) {
   const { number, rate, isLoadingRate, isLowBalance, refusal, canCall } = dialler;
   const isBlocked = !canCall && (isLowBalance || refusal !== null);
   return (
-    <ScrollView contentContainerClassName="grow gap-3 px-4 pb-4 pt-1">
-      <CreditStatus dialler={dialler} />
-      <View className="min-h-[110px] grow justify-center gap-3">
-        <ShakeOnError error={refusal?.code}>
-          <NumberDisplay number={number} rate={rate} isLoadingRate={isLoadingRate} />
-        </ShakeOnError>
-        {!isLowBalance && <ErrorBanner error={refusal} />}
+    <>
+      <ScrollView contentContainerClassName="grow gap-3 px-4 pt-1">
+        <CreditStatus dialler={dialler} />
+        <View className="min-h-[110px] grow justify-center gap-3">
+          <ShakeOnError error={refusal?.code}>
+            <NumberDisplay number={number} rate={rate} isLoadingRate={isLoadingRate} />
+          </ShakeOnError>
+          {!isLowBalance && <ErrorBanner error={refusal} />}
+        </View>
+        <Keypad
+          onPressDigit={dialler.appendKey}
+          leftKey={<Key symbol="+" icon={Plus} onPress={dialler.prependPlus} />}
+          rightKey={
+            <Key
+              icon={Delete}
+              label={t('dialOut.deleteDigit')}
+              onPress={dialler.deleteKey}
+              onLongPress={dialler.clearNumber}
+            />
+          }
+        />
+      </ScrollView>
+      <View className="gap-3 px-4 py-3">
+        <Button
+          icon={isBlocked ? PhoneOff : Phone}
+          label={t('dialOut.call')}
+          disabled={!canCall}
+          onPress={dialler.startCall}
+        />
+        <EncryptionNotice />
       </View>
-      <Keypad
-        onPressDigit={dialler.appendKey}
-        leftKey={<Key symbol="+" icon={Plus} onPress={dialler.prependPlus} />}
-        rightKey={
-          <Key
-            icon={Delete}
-            label={t('dialOut.deleteDigit')}
-            onPress={dialler.deleteKey}
-            onLongPress={dialler.clearNumber}
-          />
-        }
-      />
-      <Button
-        icon={isBlocked ? PhoneOff : Phone}
-        label={t('dialOut.call')}
-        disabled={!canCall}
-        className="mt-1"
-        onPress={dialler.startCall}
-      />
-      <EncryptionNotice />
-    </ScrollView>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -16,6 +16,8 @@ const LETTERS = {
   8: 'TUV',
   9: 'WXYZ',
 };
+// On a shorter screen the keys lose their letters, so that the number stays in view.
+const MIN_FULL_KEYPAD_SCREEN_HEIGHT = 760;
 const SYMBOL_STYLE = { fontSize: 26, lineHeight: 30 };
 const LETTERS_STYLE = { letterSpacing: 1 };
 
@@ -24,6 +26,9 @@ export const LEFT_TO_RIGHT_STYLE = { direction: 'ltr' };
 
 /** Shows `symbol` or `icon`. `onPress` receives the symbol. */
 export function Key({ symbol, letters, icon, label = symbol, onPress, onLongPress }) {
+  const isCompact = useWindowDimensions().height < MIN_FULL_KEYPAD_SCREEN_HEIGHT;
+  const size = isCompact ? 'min-h-11' : 'min-h-[60px]';
+
   function handlePress() {
     selectionAsync();
     onPress(symbol);
@@ -32,7 +37,7 @@ export function Key({ symbol, letters, icon, label = symbol, onPress, onLongPres
   return (
     <Touchable
       aria-label={label}
-      className="min-h-[60px] flex-1 items-center justify-center rounded-card bg-surface-key"
+      className={`flex-1 items-center justify-center rounded-card bg-surface-key ${size}`}
       onPress={handlePress}
       onLongPress={onLongPress}
     >
@@ -43,7 +48,7 @@ export function Key({ symbol, letters, icon, label = symbol, onPress, onLongPres
           {symbol}
         </Text>
       )}
-      {letters !== undefined && (
+      {letters !== undefined && !isCompact && (
         <Text
           variant="caption"
           weight="600"

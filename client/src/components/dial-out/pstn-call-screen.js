@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Grip from 'lucide-react-native/icons/grip';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
@@ -72,10 +73,14 @@ export function PstnCallScreen({ call, snapshot }) {
   const { t } = useTranslation();
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   const canSendTones = snapshot.connectedAt !== null && snapshot.state !== 'ended';
+  // Through Dial-out, which shows the current balance and rate before anything is spent.
+  const openDialOut = () =>
+    router.dismissTo({ pathname: '/dial-out', params: { number: snapshot.dialledNumber } });
   return (
     <CallLayout
       call={call}
       snapshot={snapshot}
+      onCallAgain={openDialOut}
       detail={<CallCost snapshot={snapshot} />}
       notice={<CallNotice snapshot={snapshot} />}
       stage={
