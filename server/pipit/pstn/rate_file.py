@@ -123,6 +123,8 @@ def parse_row(table: Table, cells: list[str], currency: str, should_round_up: bo
     last_heading_index = max(index for index, heading in enumerate(table.headings) if heading)
     if any(cells[last_heading_index + 1 :]):
         raise ValueError("there are more cells than headings; quote values that contain a comma")
+    if any(regex.fullmatch(r"(grand |sub)?totals?:?|sum|average", cell.lower()) for cell in cells):
+        raise ValueError("this is a total, not a rate; delete the row")
     if table.currency_index is not None:
         row_currency = values.get(table.currency_index) or currency
         if row_currency.upper() not in (currency, CURRENCY_SYMBOLS.get(currency)):

@@ -52,6 +52,7 @@ def test_fault_names_its_row_and_cause(row, expected_cause):
         (b"", "header row"),
         (b"44,0.02\n", "header row"),
         (b"prefix,rate\n", "no rates"),
+        (b"name,prefix,rate\nUK,44,0.02\nTotal,44,0.02\n", "Row 3: this is a total"),
         (b"prefix,peak rate,off-peak rate\n44,0.02,0.01\n", "one rate column"),
         (b"prefix,rate (EUR)\n44,0.02\n", "CREDIT_CURRENCY"),
         (b"prefix,rate CHF\n44,0.02\n", "CREDIT_CURRENCY"),
