@@ -47,7 +47,7 @@ export default function NewGroupScreen() {
         isLoading={submitGroup.isPending}
         onPress={submitGroup.run}
       />
-      {hasUnsavedInput && <DiscardGuard />}
+      {hasUnsavedInput && <DiscardGuard description={t('groups.discardDescription')} />}
     </MemberPicker>
   );
 }

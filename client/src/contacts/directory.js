@@ -3,6 +3,7 @@ import { downloadAvatar, fetchProfiles, lookUpUsers, MAX_KEYS_PER_REQUEST } from
 import { DAY_MS } from '../constants/time';
 import { getAvatarImage, saveAvatarImage } from '../db/avatars';
 import { getContact, listContacts, listUnknownUserIds, saveContactProfile } from '../db/contacts';
+import { hasWrittenInSharedGroup } from '../db/groups';
 import { savePhoneLookups } from '../db/phone-lookups';
 import { applyKeyChange } from '../messaging/key-change';
 import { splitIntoBatches } from '../utils/arrays';
@@ -12,6 +13,13 @@ import { KeyedQueue } from '../utils/keyed-queue';
 const MAX_PROFILE_AGE_MS = 7 * DAY_MS;
 // About 10 KB, which arrives within the request timeout at 2.4 kbps.
 const MAX_PROFILES_PER_REQUEST = 64;
+
+async function mayDownloadAvatar(db, userId) {
+  const contact = await getContact(db, userId);
+  if (!contact || isTrustedContact(contact)) return true;
+  // Writing in a group accepts its members, as it does for their attachments.
+  return !contact.blockedAt && hasWrittenInSharedGroup(db, userId);
+}
 
 /** Fetches other users' profiles, identity keys and avatars into the database. */
 export class Directory {
@@ -85,8 +93,7 @@ export class Directory {
     return this.#avatarQueue.runTask(userId, async () => {
       const storedImage = await getAvatarImage(database, userId, avatarRef);
       if (storedImage) return storedImage;
-      const contact = await getContact(database, userId);
-      if (contact && !isTrustedContact(contact)) return null;
+      if (!(await mayDownloadAvatar(database, userId))) return null;
       const image = await downloadAvatar(http, userId);
       await saveAvatarImage(database, userId, avatarRef, image);
       return image;

@@ -8,8 +8,14 @@ export function insertConversation(db, { id, type, title = null }) {
   ]);
 }
 
-export function setConversationTitle(db, id, title) {
-  return db.run('UPDATE conversations SET title = ? WHERE id = ?', [title, id]);
+/** Creates the conversation of a group, or updates its title, from the stored state. */
+export function saveGroupConversation(db, groupId) {
+  return db.run(
+    `INSERT INTO conversations (id, type, title)
+     SELECT id, 'group', state ->> 'title' FROM groupStates WHERE id = ?
+     ON CONFLICT DO UPDATE SET title = excluded.title WHERE title != excluded.title`,
+    [groupId],
+  );
 }
 
 /**

@@ -27,6 +27,17 @@ export async function listGroupsOfMember(db, userId) {
   return Promise.all(rows.map((row) => getGroup(db, row.groupId)));
 }
 
+/** Returns whether this phone's user has written in a group of which `userId` is a member. */
+export async function hasWrittenInSharedGroup(db, userId) {
+  const row = await db.getFirst(
+    `SELECT 1 FROM groupMembers WHERE userId = ?
+       AND EXISTS (SELECT 1 FROM messages WHERE conversationId = groupId AND status IS NOT NULL)
+     LIMIT 1`,
+    [userId],
+  );
+  return row !== null;
+}
+
 /** Returns the members in joining order, with their contact fields where those are known. */
 export function listGroupMemberContacts(db, groupId) {
   return db.getAll(

@@ -14,10 +14,12 @@ export class HandshakeQueue {
     this.#clock = clock;
   }
 
-  runStep(step) {
-    return this.#mutex.runExclusive(async () => {
+  async runStep(step) {
+    const result = await this.#mutex.runExclusive(async () => {
       await yieldToEventLoop(this.#clock);
       return step();
     });
+    // Steps that were queued together return together, so their next envelopes share a frame.
+    return this.#mutex.runExclusive(() => result);
   }
 }

@@ -8,8 +8,8 @@ import { countOutboundSessions } from '../db/outbound-sessions';
 // The frame that carries the copies, and the relay's ack.
 const SEND_BYTES = 250;
 // One envelope without its text, and its receipt.
-const COPY_BYTES = 180;
-const HANDSHAKE_BYTES = 330;
+const COPY_BYTES = 110;
+const HANDSHAKE_BYTES = 170;
 // Packet headers add to each byte of text.
 const WIRE_BYTES_PER_TEXT_BYTE = 1.1;
 

@@ -2,6 +2,8 @@ import { View } from 'react-native';
 
 import { SenderName } from '../groups/message-sender';
 
+const PICTURE_KINDS = ['image', 'video'];
+
 const APPEARANCES = {
   incoming: { fill: 'bg-bubble-incoming', textColor: 'text', tone: 'surface' },
   outgoing: { fill: 'bg-bubble-outgoing', textColor: 'on-bubble-outgoing', tone: 'outgoing' },
@@ -28,12 +30,11 @@ export function Bubble({ message, isContinuation, className = 'px-3 py-2', child
   if (!message.sender || isContinuation) {
     return <View className={`${frame} ${className}`}>{children}</View>;
   }
+  // A picture reaches the bubble's edges. Other content brings its own top padding.
+  const nameSpacing = PICTURE_KINDS.includes(message.kind) ? 'mb-1' : '-mb-1.5';
   return (
-    <View className={frame}>
-      <SenderName
-        sender={message.sender}
-        className={`px-3 pt-2 ${message.kind === 'text' ? '-mb-2' : ''}`}
-      />
+    <View className={`overflow-hidden ${frame}`}>
+      <SenderName sender={message.sender} className={`px-3 pt-2 ${nameSpacing}`} />
       <View className={`max-w-full ${className}`}>{children}</View>
     </View>
   );

@@ -11,81 +11,93 @@ import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAccountContext } from '../../hooks/use-runtime';
 import { promoteMember, removeMember } from '../../messaging/groups/actions';
 import { ErrorBanner } from '../ui/banner';
+import { Button } from '../ui/button';
 import { MenuRow } from '../ui/card';
-import { ConfirmSheet, Sheet } from '../ui/sheet';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
 
 const ADMIN_ACTIONS = {
   promote: { applyChange: promoteMember, variant: 'filled' },
   remove: { applyChange: removeMember, variant: 'destructive' },
 };
 
-function AdminActionSheet({ action, groupId, member, onClose }) {
+function ActionConfirmation({ action, groupId, userId, onClose }) {
   const { t } = useTranslation();
   const context = useAccountContext();
   const { applyChange, variant } = ADMIN_ACTIONS[action];
   const submitChange = useAsyncAction(async () => {
-    await applyChange(context, groupId, member.userId);
+    await applyChange(context, groupId, userId);
     onClose();
   });
   return (
-    <ConfirmSheet
-      title={t(`groups.${action}.title`, { name: getMemberName(t, member) })}
-      description={t(`groups.${action}.description`)}
-      confirmLabel={t(`groups.${action}.label`)}
-      variant={variant}
-      isLoading={submitChange.isPending}
-      onConfirm={submitChange.run}
-      onClose={onClose}
-    >
+    <>
+      <Text color="text-muted" className="mb-2">
+        {t(`groups.${action}.description`)}
+      </Text>
       <ErrorBanner error={submitChange.error} />
-    </ConfirmSheet>
+      <Button
+        variant={variant}
+        label={t(`groups.${action}.label`)}
+        isLoading={submitChange.isPending}
+        onPress={submitChange.run}
+      />
+      <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+    </>
   );
 }
 
-export function MemberSheet({ conversation, member, onClose }) {
+function MemberMenu({ member, isOwnUserAdmin, onSelectAction, onClose }) {
   const { t } = useTranslation();
-  const [action, setAction] = useState(null);
-  const isAdmin = conversation.ownRole === 'admin';
 
   function openDirectChat() {
     onClose();
     router.push(`/chats/${member.userId}`);
   }
 
-  if (action) {
-    return (
-      <AdminActionSheet
-        action={action}
-        groupId={conversation.id}
-        member={member}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <Sheet title={getMemberName(t, member)} onClose={onClose}>
-      <View className="-mx-4">
+    <View className="-mx-4">
+      <MenuRow icon={MessageCircle} label={t('groups.info.sendMessage')} onPress={openDirectChat} />
+      {isOwnUserAdmin && member.role !== 'admin' && (
         <MenuRow
-          icon={MessageCircle}
-          label={t('groups.info.sendMessage')}
-          onPress={openDirectChat}
+          icon={ShieldPlus}
+          label={t('groups.promote.label')}
+          onPress={() => onSelectAction('promote')}
         />
-        {isAdmin && member.role !== 'admin' && (
-          <MenuRow
-            icon={ShieldPlus}
-            label={t('groups.promote.label')}
-            onPress={() => setAction('promote')}
-          />
-        )}
-        {isAdmin && (
-          <MenuRow
-            isDestructive
-            icon={UserRoundMinus}
-            label={t('groups.remove.label')}
-            onPress={() => setAction('remove')}
-          />
-        )}
-      </View>
+      )}
+      {isOwnUserAdmin && (
+        <MenuRow
+          isDestructive
+          icon={UserRoundMinus}
+          label={t('groups.remove.label')}
+          onPress={() => onSelectAction('remove')}
+        />
+      )}
+    </View>
+  );
+}
+
+// The confirmation replaces the menu inside one Sheet: iOS cannot present a modal during a dismissal.
+export function MemberSheet({ conversation, member, onClose }) {
+  const { t } = useTranslation();
+  const [action, setAction] = useState(null);
+  const name = getMemberName(t, member);
+  return (
+    <Sheet title={action ? t(`groups.${action}.title`, { name }) : name} onClose={onClose}>
+      {action ? (
+        <ActionConfirmation
+          action={action}
+          groupId={conversation.id}
+          userId={member.userId}
+          onClose={onClose}
+        />
+      ) : (
+        <MemberMenu
+          member={member}
+          isOwnUserAdmin={conversation.ownRole === 'admin'}
+          onSelectAction={setAction}
+          onClose={onClose}
+        />
+      )}
     </Sheet>
   );
 }

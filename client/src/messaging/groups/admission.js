@@ -3,7 +3,7 @@ import { STATE_KINDS } from './constants';
 import { findMember } from './group-state';
 import { sendLeave } from './outgoing-items';
 import { decodeScope } from './state-codec';
-import { insertConversation } from '../../db/conversations';
+import { saveGroupConversation } from '../../db/conversations';
 import { saveStateSource } from '../../db/group-state-sources';
 import { getGroup } from '../../db/groups';
 import { deleteHeldItem, insertHeldItem, listHeldItems } from '../../db/held-group-items';
@@ -38,7 +38,7 @@ export async function admitGroupItem(context, tx, item) {
   const { group, isNewer } = await trackScope(context, tx, item);
   const ownMember = findMember(group, context.identity.userId);
   if (ownMember && findMember(group, item.peerId)) {
-    await insertConversation(tx, { id: group.id, type: 'group', title: group.state.title });
+    await saveGroupConversation(tx, group.id);
     return group.id;
   }
   if (isNewer) await holdItem(context, tx, item);

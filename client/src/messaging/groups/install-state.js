@@ -3,7 +3,6 @@ import { announceDeparture, dropQueuedCopies } from './departures';
 import { findMember, listMemberIds } from './group-state';
 import { appendNotice, listNotices } from './notices';
 import { cancelStateRequests } from './state-requests';
-import { insertConversation, setConversationTitle } from '../../db/conversations';
 import { getGroup, saveGroupState } from '../../db/groups';
 
 async function dropCopiesOfFormerMembers(tx, previous, group, ownId) {
@@ -16,23 +15,14 @@ async function dropCopiesOfFormerMembers(tx, previous, group, ownId) {
   }
 }
 
-async function updateConversation(context, tx, previous, state) {
-  const { groupId, title } = state;
-  await insertConversation(tx, { id: groupId, type: 'group' });
-  await setConversationTitle(tx, groupId, title);
-  for (const notice of listNotices(previous, state, context.identity.userId)) {
-    await appendNotice(context, tx, groupId, notice);
-  }
-}
-
 /** Makes `state`, whose hash the server holds, the current state of its group. */
 export async function installState(context, tx, state) {
   const { userId } = context.identity;
   const previous = await getGroup(tx, state.groupId);
   await saveGroupState(tx, state);
   const group = await getGroup(tx, state.groupId);
-  if (findMember(previous, userId) || findMember(group, userId)) {
-    await updateConversation(context, tx, previous, state);
+  for (const notice of listNotices(previous, state, userId)) {
+    await appendNotice(context, tx, group.id, notice);
   }
   if (previous) await dropCopiesOfFormerMembers(tx, previous, group, userId);
   const isListedAfterLeaving = findMember(state, userId) && !findMember(group, userId);

@@ -2,6 +2,7 @@
 import { findMember, isAdmin, listAdminIds, listMemberIds } from './group-state';
 import { getContactFirstName, getContactName } from '../../contacts/names';
 import { getContact } from '../../db/contacts';
+import { saveGroupConversation } from '../../db/conversations';
 import { appendSystemMessage } from '../history';
 
 const MAX_NAMES_PER_NOTICE = 3;
@@ -32,7 +33,7 @@ function listChangeNotices(previous, state, ownId) {
   ].filter((notice) => notice && notice.userIds?.length !== 0);
 }
 
-/** Returns the notices that `ownId` sees when `state` replaces the group `previous`, or null. */
+/** Returns the notices that `ownId` sees when `state` replaces the group `previous`, if any. */
 export function listNotices(previous, state, ownId) {
   const { version, title, authorId: actorId } = state;
   const ownMember = findMember(state, ownId);
@@ -62,5 +63,6 @@ export async function appendNotice({ identity, clock }, tx, groupId, notice) {
     details.actorName = getContactFirstName(await loadContact(actorId));
   }
   const message = { conversationId: groupId, senderId: actorId ?? identity.userId, details };
+  await saveGroupConversation(tx, groupId);
   await appendSystemMessage(tx, message, clock.now());
 }
