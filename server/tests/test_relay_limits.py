@@ -2,8 +2,10 @@ import asyncio
 
 import msgpack
 import pytest
+import socketio
 
 from pipit.relay import hints
+from pipit.relay.manager import RoomlessManager
 from pipit.relay.schemas import MAX_ENVELOPE_BYTES, MAX_FRAME_BYTES
 
 
@@ -70,3 +72,11 @@ async def test_slow_reader_is_disconnected(open_socket, session, alice, bob):
     for _ in range(400):
         await alice_socket.emit("msg:send", [[bob.id, bytes(MAX_ENVELOPE_BYTES), False]])
     assert await hints.list_hinted_peer_ids(session, bob.id) == [alice.id]
+
+
+async def test_manager_keeps_nothing_of_a_disconnected_socket():
+    manager = socketio.AsyncServer(client_manager=RoomlessManager()).manager
+    socket_id = await manager.connect("engine-id", "/")
+    manager.pre_disconnect(socket_id, "/")
+    await manager.disconnect(socket_id, "/")
+    assert socket_id not in repr(vars(manager))

@@ -74,12 +74,6 @@ class DeliveryService:
         for peer_id in peer_ids:
             self._requests.schedule_action(requester_id, peer_id)
 
-    async def announce_hints(self, user_id: str) -> None:
-        async with self._session_factory() as session:
-            peer_ids = await hints.list_hinted_peer_ids(session, user_id)
-        if peer_ids:
-            await self._router.emit_to_user(user_id, "msg:pending", peer_ids)
-
     def cancel_tasks(self) -> None:
         self._reply_timers.cancel_timers()
         self._pushes.cancel_actions()

@@ -4,12 +4,18 @@ import socketio
 
 
 class RoomlessManager(socketio.AsyncManager):  # type: ignore[misc]
-    """Disconnects a socket in constant time, given that the relay creates no rooms or callbacks.
+    """Relies on the relay addressing one socket at a time, without rooms or ack callbacks."""
 
-    The base class scans every room, and each socket has one, so a mass disconnect is quadratic.
-    """
+    async def emit(
+        self, event: str, data: tuple[object, ...], namespace: str, room: str, **kwargs: object
+    ) -> None:
+        """Send to the socket id `room`. The base class creates and awaits a task per packet."""
+        if eio_sid := self.eio_sid_from_sid(room, namespace):
+            event_packet = self.server.packet_class(socketio.packet.EVENT, [event, *data])
+            await self.server.eio.send(eio_sid, event_packet.encode())
 
     def basic_disconnect(self, sid: str, namespace: str, **kwargs: object) -> None:
+        """The base class scans the room of every socket, so its mass disconnect is quadratic."""
         # The room None holds every socket of the namespace.
         for room in (sid, None):
             self.basic_leave_room(sid, namespace, room)

@@ -19,7 +19,7 @@ from pipit.database import SessionFactory
 from pipit.errors import DomainError
 from pipit.gateways.push import PushGateway
 from pipit.rate_limiter import RateLimiter
-from pipit.relay import schemas
+from pipit.relay import hints, schemas
 from pipit.relay.delivery import DeliveryService
 from pipit.relay.manager import RoomlessManager
 from pipit.relay.packet import MALFORMED_EVENT, CompactPacket
@@ -139,21 +139,22 @@ class RelayServer:
             raise socketio.exceptions.ConnectionRefusedError("unavailable") from None
 
     async def _accept_socket(self, socket_id: str, environ: dict[str, Any], token: str) -> None:
-        user_id = await self._authenticate_socket(token)
+        secret_key = self._settings.secret_key
+        async with self._session_factory() as session:
+            user_id = (await authenticate_token(session, token, secret_key)).id
         await self._rate_limiter.enforce_limit(CONNECT_LIMIT, "connect", user_id)
         event_bucket = TokenBucket(self._settings.relay_events_per_second)
         connection = Connection(socket_id, user_id, environ["asgi.send"], event_bucket)
         self._connections[socket_id] = connection
         await self.router.register_connection(connection)
-        # A sign-in between the first check and the registration found no socket to close.
-        await self._authenticate_socket(token)
-        # After the registration, so that a concurrent hint arrives as either a row or an event.
-        await self._delivery.announce_hints(user_id)
-        environ["asgi.scope"][AUTHENTICATED_SCOPE_KEY] = True
-
-    async def _authenticate_socket(self, token: str) -> str:
         async with self._session_factory() as session:
-            return (await authenticate_token(session, token, self._settings.secret_key)).id
+            # A sign-in between the first check and the registration found no socket to close.
+            await authenticate_token(session, token, secret_key)
+            # After the registration, so that a concurrent hint arrives as either a row or an event.
+            peer_ids = await hints.list_hinted_peer_ids(session, user_id)
+        if peer_ids:
+            await self.router.emit_to_user(user_id, "msg:pending", peer_ids)
+        environ["asgi.scope"][AUTHENTICATED_SCOPE_KEY] = True
 
     async def _handle_disconnect(self, socket_id: str, reason: str | None = None) -> None:
         connection = self._connections.pop(socket_id, None)

@@ -36,14 +36,16 @@ class WebSocketGuard:
             await close_websocket(send, status.WS_1008_POLICY_VIOLATION, reason)
             return {"type": "websocket.disconnect", "code": status.WS_1008_POLICY_VIOLATION}
 
-        async def receive_valid_message() -> Message:
+        async def receive_before_deadline() -> Message:
             try:
-                async with asyncio.timeout_at(
-                    None if AUTHENTICATED_SCOPE_KEY in scope else deadline
-                ):
-                    message = await receive()
+                async with asyncio.timeout_at(deadline):
+                    return await receive()
             except TimeoutError:
                 return await refuse_socket("Authentication timed out")
+
+        async def receive_valid_message() -> Message:
+            is_authenticated = AUTHENTICATED_SCOPE_KEY in scope
+            message = await (receive() if is_authenticated else receive_before_deadline())
             is_expected = message.get("bytes") or message.get("text") in ENGINE_IO_CLOSE_AND_PONG
             if message["type"] == "websocket.receive" and not is_expected:
                 return await refuse_socket("Malformed packet")
