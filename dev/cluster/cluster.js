@@ -23,7 +23,7 @@ export class Cluster {
   #binaryDirectory;
   #services = [];
 
-  /** `binaryDirectory` holds pipit-server and pipit-migrate. */
+  /** `binaryDirectory` is that of the virtual environment that has the server. */
   constructor(binaryDirectory = path.dirname(PYTHON_PATH)) {
     this.#binaryDirectory = binaryDirectory;
   }
@@ -46,7 +46,8 @@ export class Cluster {
       KANNEL_PASSWORD: this.kannel.password,
       ...env,
     };
-    execFileSync(`${this.#binaryDirectory}/pipit-migrate`, { cwd: directory, env: this.env });
+    const [executable, ...args] = this.#buildCommand('pipit-migrate');
+    execFileSync(executable, args, { cwd: directory, env: this.env });
     this.servers = await Promise.all([this.startServer(), this.startServer()]);
     const serverPorts = this.servers.map(({ port }) => port);
     this.nginx = await this.#startService(new Nginx(directory, await allocatePort(), serverPorts));
@@ -56,7 +57,7 @@ export class Cluster {
   /** Starts a server process with further settings in `env`. nginx knows only the first two. */
   async startServer(env = {}) {
     const server = await ProductionServer.create({
-      binaryDirectory: this.#binaryDirectory,
+      command: this.#buildCommand('pipit-server'),
       cwd: this.directory,
       env: { ...this.env, ...env },
     });
@@ -66,6 +67,11 @@ export class Cluster {
   async stop() {
     for (const service of this.#services.reverse()) await service.kill();
     rmSync(this.directory, { recursive: true });
+  }
+
+  // Poetry may give the checkout's scripts a relative interpreter path.
+  #buildCommand(scriptName) {
+    return ['python', scriptName].map((name) => path.join(this.#binaryDirectory, name));
   }
 
   async #startService(service) {

@@ -3,12 +3,12 @@ import { ServiceProcess } from '../testing/service-process';
 
 /** One process of the production entry point. */
 export class ProductionServer {
-  static async create({ binaryDirectory, cwd, env }) {
+  static async create({ command, cwd, env }) {
     const server = new ProductionServer();
     server.port = await allocatePort();
     server.metricsPort = await allocatePort();
     server.apiUrl = `http://127.0.0.1:${server.port}`;
-    server.process = new ServiceProcess([`${binaryDirectory}/pipit-server`], {
+    server.process = new ServiceProcess(command, {
       cwd,
       env: { ...env, PORT: server.port, METRICS_PORT: server.metricsPort },
     });
