@@ -1,6 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import fc from 'fast-check';
+
+import { MediaError } from './errors';
 import { eraseMp4Metadata } from './mp4-metadata';
 
 const LOCATION = '+48.8584+002.2945';
@@ -35,4 +38,24 @@ test.each(['udta', 'meta', 'uuid'])('a %s box in a track becomes a free box', (t
 test('a truncated file is refused, because its metadata cannot be found', () => {
   const bytes = createBox('moov', createBox('udta', LOCATION)).subarray(0, -1);
   expect(() => eraseMp4Metadata(bytes)).toThrow('media_unreadable');
+});
+
+test('any bytes, alone or in a container, give a result or a MediaError', () => {
+  // Mostly zeros and ones, so that sizes are often plausible or have a special meaning.
+  const byte = fc.oneof(fc.constant(0), fc.constantFrom(0, 1), fc.nat(255));
+  fc.assert(
+    fc.property(
+      fc.array(byte, { maxLength: 40, size: 'max' }),
+      fc.boolean(),
+      (values, isNested) => {
+        try {
+          eraseMp4Metadata(isNested ? createBox('moov', values) : Uint8Array.from(values));
+          return true;
+        } catch (error) {
+          return error instanceof MediaError;
+        }
+      },
+    ),
+    { numRuns: 2000 },
+  );
 });

@@ -40,12 +40,14 @@ test('a forwarded file outlives the original message', async () => {
 });
 
 test('sign-out erases the files', async () => {
+  fixture.bob.setOnline(false);
   await fixture.simulation.advanceUntilSettled(fixture.bob.account.signOut());
   expect(fixture.bob.adapters.files.listFiles()).toEqual([]);
 });
 
 test('an interrupted sign-out erases the files on the next start', async () => {
   const { simulation, bob } = fixture;
+  bob.setOnline(false);
   jest.spyOn(bob.adapters.files, 'deleteAllFiles').mockRejectedValueOnce(new Error('killed'));
   await expect(simulation.advanceUntilSettled(bob.account.signOut())).rejects.toThrow('killed');
   await bob.restart();
