@@ -51,6 +51,15 @@ export async function listPendingAttachments(db, now) {
   return rows.map(parseAttachmentRow);
 }
 
+export async function listPendingUploads(db, recipientId) {
+  const rows = await db.getAll(
+    `${SELECT_WITH_MESSAGE}
+     WHERE uploadState IN ('queued', 'uploading') AND ? IN (SELECT value FROM json_each(recipientIds))`,
+    [recipientId],
+  );
+  return rows.map(parseAttachmentRow);
+}
+
 /** Returns `{ messageId, peerId, expiresAt }` for each copy in the outbox that has a blob. */
 export function listUndeliveredCopies(db) {
   return db.getAll(

@@ -4,7 +4,8 @@ import { ENCRYPTED_CHUNK_BYTES, getBlobSize, hashFile, readEncryptedChunk } from
 import { BLOB_KEY_BYTES } from './constants';
 import { uploadBlobRange } from '../api/blobs';
 import { SECOND_MS } from '../constants/time';
-import { getAttachment, updateAttachment } from '../db/attachments';
+import { getAttachment, listPendingUploads, updateAttachment } from '../db/attachments';
+import { saveQueuedDelivery, setDeliveryStatus } from '../db/deliveries';
 import { getMessage, setMessageStatus } from '../db/messages';
 import { getAudience } from '../messaging/addressing';
 import { refreshMessageStatus } from '../messaging/delivery-status';
@@ -28,6 +29,17 @@ async function stopUpload(tx, messageId, failureReason) {
 /** Stops the upload and fails its message. Retry continues from the same offset. */
 export function cancelUpload({ database }, messageId) {
   return database.runInTransaction((tx) => stopUpload(tx, messageId, 'uploadCancelled'));
+}
+
+/** Fails the copies for `peerId` that are not in the outbox yet, because they await their upload. */
+export async function failUploadingCopies(tx, peerId, failureReason) {
+  for (const { messageId, conversationId, recipientIds } of await listPendingUploads(tx, peerId)) {
+    const otherIds = recipientIds.filter((recipientId) => recipientId !== peerId);
+    await updateAttachment(tx, messageId, { recipientIds: otherIds });
+    await saveQueuedDelivery(tx, { messageId, peerId, conversationId, sequence: null });
+    await setDeliveryStatus(tx, messageId, peerId, { status: 'failed', failureReason });
+    if (otherIds.length === 0) await stopUpload(tx, messageId, failureReason);
+  }
 }
 
 async function markRecipientsRegistered(tx, { messageId, recipientIds }) {
@@ -58,6 +70,10 @@ export async function uploadAttachment(context, attachment, { signal, sizer, onP
   const { adapters, clock, database, http } = context;
   const { messageId, blobKey, recipientIds } = attachment;
   const size = getBlobSize(attachment);
+  if (recipientIds.length === 0) {
+    await database.runInTransaction((tx) => stopUpload(tx, messageId, 'noRecipients'));
+    return;
+  }
 
   async function readRequestBytes(offset) {
     const chunkIndex = Math.floor(offset / ENCRYPTED_CHUNK_BYTES);

@@ -1,5 +1,7 @@
 import { LARGE_FILE, setUpAttachmentPhones, SMALL_FILE } from './attachment-phones';
+import { exchangeText } from './two-phones';
 import { DAY_MS, HOUR_MS } from '../../src/constants/time';
+import { getMessage } from '../../src/db/messages';
 import { CHUNK_BYTES } from '../../src/media/constants';
 import { cancelUpload } from '../../src/media/upload';
 import { retryMessage } from '../../src/messaging/outgoing-messages';
@@ -80,6 +82,19 @@ describe('halfway through an upload', () => {
     );
     fixture.getBlobs().uploadRefusal = null;
     await expectResumedDelivery();
+  });
+
+  test('a key change fails the message, and only Retry sends it to the new key', async () => {
+    const { simulation, alice, bob } = fixture;
+    fixture.getBlobs().uploadRefusal = { code: 'network' };
+    const newPhone = await simulation.createPhone('Bob', bob.phoneE164);
+    await exchangeText(simulation, newPhone, alice, 'New phone');
+    fixture.getBlobs().uploadRefusal = null;
+    await simulation.advanceTime(HOUR_MS);
+    expect((await getMessage(alice.context.database, message.id)).failureReason).toBe('keyChanged');
+    await retryMessage(alice.context, message.id);
+    await simulation.advanceTime();
+    expect((await getMessage(alice.context.database, message.id)).status).toBe('delivered');
   });
 
   test('an upload that the server has deleted as abandoned starts again', async () => {
