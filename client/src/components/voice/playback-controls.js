@@ -2,7 +2,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SECOND_MS } from '../../constants/time';
 import { useFormat } from '../../hooks/use-format';
@@ -55,12 +54,10 @@ export function RateButton({ playback }) {
   return (
     <Touchable
       aria-label={t('voice.rateLabel', { rate })}
-      className="-my-[11px] min-h-11 min-w-11 justify-center"
+      className="-mb-4 -mt-1 min-h-11 min-w-11 items-start pt-1"
       onPress={playback.cycleRate}
     >
-      <View className="flex-row">
-        <Tag tone="primary" label={t('voice.rate', { rate })} />
-      </View>
+      <Tag tone="primary" label={t('voice.rate', { rate })} />
     </Touchable>
   );
 }

@@ -13,7 +13,9 @@ import { Icon } from '../ui/icon';
 const CANCEL_DISTANCE = 96;
 const LOCK_DISTANCE = 64;
 const HELD_SCALE = 68 / 44;
-const SCALE_TIMING = { duration: 140 };
+/** Keeps the enlarged button inside the screen. */
+const HELD_OFFSET = { x: I18nManager.isRTL ? 12 : -12, y: -12 };
+const TIMING = { duration: 140 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** Hold to record and release to send. Sliding cancels or locks the recording, and a tap locks it. */
@@ -24,7 +26,11 @@ export function RecordButton({ conversationId }) {
   const isDisabled = useIsCallInProgress();
   const touchOrigin = useRef(null);
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(isHeld ? HELD_SCALE : 1, SCALE_TIMING) }],
+    transform: [
+      { translateX: withTiming(isHeld ? HELD_OFFSET.x : 0, TIMING) },
+      { translateY: withTiming(isHeld ? HELD_OFFSET.y : 0, TIMING) },
+      { scale: withTiming(isHeld ? HELD_SCALE : 1, TIMING) },
+    ],
   }));
 
   function startHeldRecording({ nativeEvent: { pageX, pageY } }) {
@@ -63,7 +69,7 @@ export function RecordButton({ conversationId }) {
       onResponderTerminate={() => voiceRecorder.lockRecording()}
     >
       <Animated.View pointerEvents="none" style={animatedStyle}>
-        {isHeld && <View className="absolute -inset-1.5 rounded-full bg-brand opacity-25" />}
+        {isHeld && <View className="absolute -inset-1 rounded-full bg-brand opacity-25" />}
         <View
           className={`h-11 w-11 items-center justify-center rounded-full ${isDisabled ? 'bg-surface-variant' : 'bg-primary'}`}
         >

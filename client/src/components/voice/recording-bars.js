@@ -44,7 +44,7 @@ function RecordingMeter() {
 export function HeldRecordingBar() {
   const { t } = useTranslation();
   return (
-    <View className="absolute inset-0 flex-row items-center justify-between gap-2 bg-surface pe-[76px] ps-2.5">
+    <View className="absolute inset-0 flex-row items-center justify-between gap-2 bg-surface pe-20 ps-2.5">
       <RecordingMeter />
       <View className="shrink flex-row items-center">
         <Icon as={ChevronLeft} isDirectional color="text-muted" size={16} />
@@ -59,7 +59,7 @@ export function HeldRecordingBar() {
           </Text>
         </View>
       </View>
-      <View className="absolute bottom-full end-0 pb-9">
+      <View className="absolute bottom-full end-3 pb-10">
         <View className="w-11 items-center gap-1.5 rounded-full border border-border bg-surface py-4">
           <Icon as={Lock} color="text-muted" size={18} />
           <Icon as={ChevronUp} color="text-muted" size={18} />

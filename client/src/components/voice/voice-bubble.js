@@ -4,16 +4,16 @@ import { PlaybackTime, PlayButton, RateButton } from './playback-controls';
 import { SeekableWaveform } from './waveform';
 import { useAttachment } from '../../hooks/use-attachment';
 import { useVoicePlayback } from '../../hooks/use-voice-notes';
-import { Bubble, getBubbleAppearance } from '../chat/bubble';
+import { Bubble, getBubbleAppearance, isOutgoing } from '../chat/bubble';
 import { MessageMeta } from '../chat/message-meta';
 import { STATUS_TONES } from '../chat/status-icon';
 import { TransferButton } from '../media/transfer-button';
-import { TransferChip } from '../media/transfer-chip';
 import { TransferNote } from '../media/transfer-note';
 import { ErrorBanner } from '../ui/banner';
+import { DataChip } from '../ui/data-chip';
 
 export function VoiceBubble({ message }) {
-  const { durationMs, waveform } = message.details;
+  const { durationMs, waveform, sizeBytes } = message.details;
   const transfer = useAttachment(message);
   const playback = useVoicePlayback(
     transfer.uri ? { ...transfer.attachment, id: message.id } : null,
@@ -21,7 +21,7 @@ export function VoiceBubble({ message }) {
   const { tone } = getBubbleAppearance(message);
   const hasTransferAction = !['loading', 'ready', 'expired'].includes(transfer.state);
   return (
-    <Bubble message={message} className="w-64 gap-1.5 px-2.5 py-2">
+    <Bubble message={message} className="w-[272px] gap-1.5 px-2.5 py-2">
       <View className="flex-row items-center gap-3">
         {hasTransferAction ? (
           <TransferButton transfer={transfer} />
@@ -34,14 +34,14 @@ export function VoiceBubble({ message }) {
             durationMs={durationMs}
             playback={playback}
             tone={tone}
-            className="-my-2"
+            className="-mb-2 -mt-4 pt-2"
           />
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <View className="min-h-6 flex-row flex-wrap items-center gap-x-1.5">
             <PlaybackTime playback={playback} durationMs={durationMs} tone={tone} />
             {playback.hasStarted ? (
               <RateButton playback={playback} />
             ) : (
-              <TransferChip message={message} transfer={transfer} />
+              <DataChip kind={isOutgoing(message) ? 'upload' : 'download'} byteCount={sizeBytes} />
             )}
             <View className="grow items-end">
               <MessageMeta message={message} tone={tone} />
