@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberPicker } from '../../src/components/groups/member-picker';
-import { DiscardGuard } from '../../src/components/profile/discard-guard';
 import { ErrorBanner } from '../../src/components/ui/banner';
 import { Button } from '../../src/components/ui/button';
+import { DiscardGuard } from '../../src/components/ui/discard-guard';
 import { NameField } from '../../src/components/ui/name-field';
 import { useAsyncAction } from '../../src/hooks/use-async-action';
 import { useGroupTitleInput } from '../../src/hooks/use-group-title-input';
@@ -47,7 +47,7 @@ export default function NewGroupScreen() {
         isLoading={submitGroup.isPending}
         onPress={submitGroup.run}
       />
-      {hasUnsavedInput && <DiscardGuard description={t('groups.discardDescription')} />}
+      {hasUnsavedInput && <DiscardGuard keyPrefix="groups.discard" />}
     </MemberPicker>
   );
 }
