@@ -97,6 +97,18 @@ test('clients on different processes exchange texts', async () => {
   expect(await alice.listTexts(bob.userId)).toEqual(['Hello', 'Hi']);
 });
 
+test('a scheduled job runs on one process', async () => {
+  const sample = 'pipit_job_runs_total{name="calls",outcome="success"}';
+  const runCounts = await waitUntil(
+    async () => {
+      const counts = await Promise.all(cluster.servers.map((server) => server.readMetric(sample)));
+      return counts[0] + counts[1] >= 2 && counts;
+    },
+    { intervalMs: 500 },
+  );
+  expect(runCounts).toContain(0);
+});
+
 test('a file is downloaded while a process that stored it is shut down', async () => {
   const [alice, bob] = await signInOnDifferentProcesses();
   bob.settings.autoDownloadWifi = false;
