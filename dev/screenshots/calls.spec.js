@@ -5,7 +5,6 @@ import {
   endCall,
   expectMediaToArrive,
   getSwitch,
-  openDrawerEntry,
   waitForActiveCall,
 } from '../../client/e2e/support/calls';
 import { test } from '../../client/e2e/support/fixtures';

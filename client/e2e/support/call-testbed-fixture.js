@@ -5,6 +5,7 @@ import { CallTestbed } from '../../../dev/testing/calls/call-testbed';
 export { expect } from '@playwright/test';
 
 export const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   testbed: async ({}, provide) => {
     const testbed = new CallTestbed();
     try {

@@ -15,10 +15,11 @@ export class CallVideo {
   #consent = 'undecided';
   #promptReason = 'peerCamera';
   #isCameraOn = false;
-  #isCameraDenied = false;
+  #isCameraUnavailable = false;
   #facingMode = 'user';
   /** `{ stream, facingMode }` while the camera is open. */
   #camera = null;
+  #sender = null;
   #remoteStream = null;
   #isHd = false;
   #isClosed = false;
@@ -30,7 +31,7 @@ export class CallVideo {
   /** Turning the camera on also accepts the cost of video. */
   setCameraOn(isCameraOn) {
     this.#isCameraOn = isCameraOn;
-    this.#isCameraDenied = false;
+    this.#isCameraUnavailable = false;
     if (isCameraOn) this.#consent = 'accepted';
     else this.#gate = new VideoGate();
   }
@@ -63,17 +64,12 @@ export class CallVideo {
 
   /** Opens, flips or closes the camera as the user has asked. */
   async updateCamera() {
-    const { webRtc } = this.#context.adapters;
-    const facingMode = this.#facingMode;
     // Most phones cannot open two cameras at once.
-    if (!this.#isCameraOn || this.#camera?.facingMode !== facingMode) this.#closeCamera();
-    if (this.#isCameraOn && !this.#camera) {
-      const stream = await webRtc.openStream({ video: { ...CAMERA_FORMAT, facingMode } });
-      this.#camera = stream && { stream, facingMode };
-      if (!stream) this.setCameraOn(false);
-      this.#isCameraDenied = !stream;
-      if (this.#isClosed) this.#closeCamera();
+    if (this.#camera && (!this.#isCameraOn || this.#camera.facingMode !== this.#facingMode)) {
+      await this.#sender?.replaceTrack(null);
+      this.#closeCamera();
     }
+    if (this.#isCameraOn && !this.#camera) await this.#openCamera();
     // A decision lasts until both cameras are off.
     if (!this.#isCameraOn && !this.peerFlags.isCameraOn) {
       this.#consent = 'undecided';
@@ -83,6 +79,7 @@ export class CallVideo {
 
   /** Gives the RTCRtpSender the camera and the limits that both phones' settings allow. */
   async updateSender(sender) {
+    this.#sender = sender;
     const track = this.#camera?.stream.getTracks()[0] ?? null;
     if (sender.track !== track) await sender.replaceTrack(track);
     if (!track) return;
@@ -120,7 +117,7 @@ export class CallVideo {
     return {
       isActive: this.#isAgreed && isAnyCameraOn,
       isCameraOn: this.#isCameraOn,
-      isCameraDenied: this.#isCameraDenied,
+      isCameraUnavailable: this.#isCameraUnavailable,
       isFrontCamera: this.#facingMode === 'user',
       localStream: this.#camera?.stream ?? null,
       remoteStream: this.#isAgreed && isPeerVisible ? this.#remoteStream : null,
@@ -147,6 +144,19 @@ export class CallVideo {
 
   #getLimits() {
     return getVideoLimits(this.#context.getSettings().dataSaver || this.peerFlags.isDataSaverOn);
+  }
+
+  async #openCamera() {
+    const { adapters, tasks } = this.#context;
+    const facingMode = this.#facingMode;
+    const stream = await adapters.webRtc
+      .openStream({ video: { ...CAMERA_FORMAT, facingMode } })
+      // A missing or busy camera must not end the call.
+      .catch((error) => tasks.reportError(error));
+    if (stream) this.#camera = { stream, facingMode };
+    else this.setCameraOn(false);
+    this.#isCameraUnavailable = !stream;
+    if (this.#isClosed) this.#closeCamera();
   }
 
   #closeCamera() {

@@ -179,6 +179,10 @@ export class Call extends EventEmitter {
     const { clock } = this.#context;
     const reason = TIMEOUT_REASONS[this.snapshot.state];
     clock.clearTimeout(this.#stateTimer);
-    if (reason) this.#stateTimer = clock.setTimeout(() => this.end(reason), STATE_TIMEOUT_MS);
+    if (!reason) return;
+    this.#stateTimer = clock.setTimeout(() => {
+      const isAwaitingRelay = this.snapshot.hasMicrophone && !this.link;
+      this.end(isAwaitingRelay ? 'offline' : reason);
+    }, STATE_TIMEOUT_MS);
   }
 }

@@ -80,7 +80,7 @@ export class PeerCall extends Call {
 
   /** Looks for a new route. The callee asks the caller, who makes every offer. */
   restartIce() {
-    if (this.snapshot.connectedAt === null) return;
+    if (this.snapshot.connectedAt === null || this.isEnded) return;
     this.enterState('reconnecting');
     this.#lostGeneration = this.#negotiation.local.generation;
     this.#applyChanges();

@@ -46,6 +46,22 @@ test('a call whose route does not return ends as lost', async () => {
   expect(getSnapshot(alice).endReason).toBe('connectionLost');
 });
 
+test('a call placed on a half-open socket replaces it and rings', async () => {
+  const { simulation, alice, bob } = fixture;
+  alice.loseSignal();
+  await startRinging(simulation, alice, bob);
+  await simulation.advanceTime(SETTLE_MS);
+  expect(getSnapshot(bob).state).toBe('ringing');
+});
+
+test('a call that never reaches the relay ends as offline', async () => {
+  const { simulation, alice, bob } = fixture;
+  alice.link.dropsEvents = true;
+  await startRinging(simulation, alice, bob);
+  await simulation.advanceTime();
+  expect(getSnapshot(alice).endReason).toBe('offline');
+});
+
 test('an answer that the caller missed is repeated when it reconnects', async () => {
   const { simulation, alice, bob } = fixture;
   await startRinging(simulation, alice, bob);

@@ -73,6 +73,6 @@ test('a video call with a denied camera continues as a voice call', async () => 
   await establishCall(simulation, alice, bob, 'video');
   expect(getSnapshot(alice)).toMatchObject({
     state: 'active',
-    video: { isCameraOn: false, isCameraDenied: true },
+    video: { isCameraOn: false, isCameraUnavailable: true },
   });
 });

@@ -55,12 +55,12 @@ export function VideoNotice({ call, snapshot }) {
       />
     );
   }
-  if (video.isCameraDenied) {
+  if (video.isCameraUnavailable) {
     return (
       <Banner
         tone="warning"
         icon={VideoOff}
-        message={t('call.video.cameraDenied')}
+        message={t('call.video.cameraUnavailable')}
         action={{ label: t('permissions.openSettings'), onPress: system.openSettings }}
       />
     );
