@@ -5,6 +5,7 @@ import { insertConversation } from '../db/conversations';
 import { clearDeliverySequences } from '../db/deliveries';
 import { listLatestMessages } from '../db/messages';
 import { deleteSessions } from '../db/sessions';
+import { failUploadingCopies } from '../media/upload';
 
 /**
  * Reacts to a new identity key of `contact`. Undelivered messages fail and wait for Retry:
@@ -15,6 +16,7 @@ export async function applyKeyChange(context, tx, contact) {
   const peerId = contact.userId;
   await deleteSessions(tx, peerId);
   await abandonOutbox(tx, peerId, 'keyChanged');
+  await failUploadingCopies(tx, peerId, 'keyChanged');
   // The new phone's read positions say nothing about what the old phone received.
   await clearDeliverySequences(tx, peerId);
   const hasHistory = (await listLatestMessages(tx, peerId, 1)).length > 0;

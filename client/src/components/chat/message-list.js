@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isOutgoing } from './bubble';
@@ -26,9 +27,15 @@ export function MessageList({ conversation }) {
 
   const lastMessage = messages?.at(-1);
   const lastOutgoingId = lastMessage && isOutgoing(lastMessage) ? lastMessage.id : null;
-  useEffect(() => {
-    if (lastOutgoingId) listRef.current?.scrollToEnd({ animated: false });
-  }, [lastOutgoingId]);
+  const scrolledMessageId = useRef(null);
+  // A message that is sent from another screen is scrolled to on the return.
+  useFocusEffect(
+    useCallback(() => {
+      if (!lastOutgoingId || lastOutgoingId === scrolledMessageId.current) return;
+      scrolledMessageId.current = lastOutgoingId;
+      listRef.current?.scrollToEnd({ animated: false });
+    }, [lastOutgoingId]),
+  );
 
   if (error) return <ErrorBanner error={error} className="m-4" />;
   if (!rows) return <Spinner className="flex-1" />;
