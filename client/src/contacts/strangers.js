@@ -21,23 +21,23 @@ export async function isTrustedSender(db, { senderId, conversationId }) {
   return !isStranger(contact) || hasOutgoingMessage(db, conversationId);
 }
 
-/** Looks for each stranger who writes in the address book, without a prompt or the network. */
+/**
+ * Matches the address book when a stranger writes, once per conversation and run. It uses neither
+ * a permission prompt nor the network.
+ */
 export function attachStrangerMatching(context) {
   const { adapters, database, events, tasks } = context;
-  const checkedSenderIds = new Set();
+  const checkedConversationIds = new Set();
 
-  async function matchSender(senderId) {
+  async function matchSender({ senderId, conversationId }) {
     const { addressBook } = adapters;
-    if (!isStranger(await getContact(database, senderId))) return;
+    const sender = await getContact(database, senderId);
+    if (!isStranger(sender) || checkedConversationIds.has(conversationId)) return;
+    checkedConversationIds.add(conversationId);
     if (!(await addressBook.hasPermission())) return;
     const entries = await parseAddressBook(context, await addressBook.listEntries());
     await matchAddressBook(context, entries);
   }
 
-  events.on('messageReceived', ({ senderId, conversationId }) => {
-    const isDirectMessage = conversationId === senderId;
-    if (!isDirectMessage || checkedSenderIds.has(senderId)) return;
-    checkedSenderIds.add(senderId);
-    tasks.run(() => matchSender(senderId));
-  });
+  events.on('messageReceived', (message) => tasks.run(() => matchSender(message)));
 }

@@ -1,1 +1,0 @@
-export { DiscardGuard } from '../ui/discard-guard';
