@@ -15,8 +15,9 @@ test.beforeEach(async ({ createPhone, server }) => {
   ]);
   userId = await ben.context.directory.findUserId(phone.phoneE164);
   await phone.startChat(ben);
-  // A stranger's attachments download without a tap only after the user has written.
+  // A stranger's attachments download without a tap only after the recipient has written.
   await phone.sendText('Hello');
+  await ben.sendText(userId, 'Hi');
 });
 
 const getVoiceBubbles = () => phone.getMessages().filter({ has: phone.page.getByRole('slider') });
