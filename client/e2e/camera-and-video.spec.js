@@ -1,3 +1,4 @@
+import { connectCall, createCallers } from './support/calls';
 import { expect, test } from './support/fixtures';
 import {
   attachFiles,
@@ -61,4 +62,18 @@ test('a video over 60 seconds is refused with the limit', async ({ createPhone, 
   await attachFiles(amara, 'Gallery', readVideoFixture('62-seconds.mp4'));
   await expect(amara.getText('The limit is 60 seconds.')).toBeVisible();
   await expect(amara.getButton('Send')).toBeDisabled();
+});
+
+test('a call disables the camera and video playback', async ({ createPhone }) => {
+  const [amara, ben] = await createCallers(createPhone);
+  await attachFiles(amara, 'Gallery', readVideoFixture('located-720p.mp4'));
+  await sendPreview(amara);
+  await connectCall(amara, ben);
+  await amara.getButton('Minimise call').click();
+
+  await openCamera(amara);
+  await expect(amara.getText('You’re on a call')).toBeVisible();
+  await amara.getButton('Close').click();
+  await amara.getButton('Open video').click();
+  await expect(amara.getText('Videos can play once your call ends.')).toBeVisible();
 });

@@ -57,6 +57,7 @@ test('media', async ({ createPhone, server }) => {
   await captureScreen(amara, 'media-panorama');
   await sendPreview(amara);
   await captureScreen(amara, 'media-sent');
+  await amara.setOnline(true);
   await attachFiles(amara, 'Gallery', readVideoFixture('62-seconds.mp4'));
   await captureScreen(amara, 'media-refused');
 });
@@ -70,5 +71,6 @@ test('camera', async ({ createPhone, server }) => {
   await amara.getButton('Record video').click();
   await captureScreen(amara, 'media-recording');
   await amara.getButton('Stop recording').click();
+  await expect(amara.getButton('Send')).toBeEnabled();
   await captureScreen(amara, 'media-video-preview');
 });

@@ -30,12 +30,14 @@ function Page({ message, isSelected, size, isZoomed, onZoomChange }) {
 /** One page per message. `onSelect(messageId)` must be stable, and `ref` offers `showPage(index)`. */
 export function ViewerPager({ ref, messages, selectedIndex, onSelect }) {
   const listRef = useRef(null);
-  const [initialIndex] = useState(selectedIndex);
   const [size, setSize] = useState(null);
   const [isZoomedById, setIsZoomedById] = useState({});
 
   useImperativeHandle(ref, () => ({
-    showPage: (index) => listRef.current.scrollToIndex({ index, animated: false }),
+    showPage(index) {
+      onSelect(messages[index].id);
+      listRef.current?.scrollToIndex({ index, animated: false });
+    },
   }));
 
   const handleViewableItems = useCallback(
@@ -75,7 +77,7 @@ export function ViewerPager({ ref, messages, selectedIndex, onSelect }) {
             offset: size.width * index,
             index,
           })}
-          initialScrollIndex={initialIndex}
+          initialScrollIndex={selectedIndex}
           initialNumToRender={1}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           windowSize={3}
