@@ -6,7 +6,7 @@ import { yieldToEventLoop } from '../utils/clock';
 export const ENCRYPTED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
 
 const NONCE_BYTES = 12;
-const CHUNKS_PER_YIELD = 8;
+const CHUNKS_PER_YIELD = 16;
 
 export function countChunks({ sizeBytes }) {
   return Math.ceil(sizeBytes / CHUNK_BYTES);

@@ -3,7 +3,7 @@ export const MAX_VIDEO_SECONDS = 60;
 export const MAX_SELECTED_FILES = 10;
 
 /** The plaintext bytes of every chunk but the last. The value is part of the wire format. */
-export const CHUNK_BYTES = 128 * 1024;
+export const CHUNK_BYTES = 64 * 1024;
 export const TAG_BYTES = 16;
 export const BLOB_KEY_BYTES = 15;
 export const ENCRYPTION_KEY_BYTES = 32;

@@ -7,7 +7,7 @@ export const QUALITY_LEVELS = {
 export const PHOTO_WEBP_QUALITY = 0.7;
 
 /** The mean sizes of the photos in the media benchmark. */
-export const TYPICAL_PHOTO_BYTES = { dataSaver: 100_000, normal: 190_000 };
+export const TYPICAL_PHOTO_BYTES = { dataSaver: 83_000, normal: 159_000 };
 
 const MIN_LEGIBLE_SHORT_SIDE = 480;
 
