@@ -30,6 +30,9 @@ CREATE TABLE conversations (
   id TEXT PRIMARY KEY,
   type TEXT NOT NULL,
   title TEXT,
+  draft TEXT,
+  mutedUntil INTEGER,
+  pinnedAt INTEGER,
   sortKey INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX conversationsBySortKey ON conversations (sortKey);

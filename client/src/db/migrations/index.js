@@ -4,6 +4,9 @@ import createGroups from './003-groups';
 import createCalls from './004-calls';
 import createBlocks from './005-blocks';
 import createVoiceDrafts from './006-voice-drafts';
+import createUsage from './007-usage';
+import createMessageActions from './008-message-actions';
+import createSearch from './009-search';
 
 // `PRAGMA user_version` counts the applied entries. Append only; never edit a released one.
 export const MIGRATIONS = [
@@ -13,4 +16,7 @@ export const MIGRATIONS = [
   createCalls,
   createBlocks,
   createVoiceDrafts,
+  createUsage,
+  createMessageActions,
+  createSearch,
 ];
