@@ -6,11 +6,16 @@ import {
   getSwitch,
   openDrawerEntry,
   readLoggedBytes,
-  readStats,
   switchToCellular,
   waitForActiveCall,
 } from './support/calls';
 import { expect, test } from './support/fixtures';
+
+function readRemoteUfrag({ page }) {
+  return page.evaluate(
+    () => /a=ice-ufrag:(\S+)/.exec(globalThis.peerConnection.remoteDescription.sdp)[1],
+  );
+}
 
 test('a voice call carries sound both ways, is logged, and its entry calls back', async ({
   createPhone,
@@ -52,10 +57,9 @@ test('a change from Wi-Fi to cellular on either side restarts ICE in the same ca
   const phones = await createCallers(createPhone);
   await connectCall(...phones);
   for (const phone of phones) {
-    const readPairId = async () => (await readStats(phone, 'transport')).selectedCandidatePairId;
-    const initialPairId = await readPairId();
+    const initialUfrag = await readRemoteUfrag(phone);
     await switchToCellular(phone);
-    await expect.poll(readPairId).not.toBe(initialPairId);
+    await expect.poll(() => readRemoteUfrag(phone)).not.toBe(initialUfrag);
     await waitForActiveCall(...phones);
     await expectMediaToArrive(phone, 'audio');
   }
