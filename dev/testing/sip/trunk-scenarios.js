@@ -8,7 +8,6 @@ m=audio [media_port] RTP/AVP 0
 a=rtpmap:0 PCMU/8000
 a=ptime:20`;
 
-const RECEIVE_OK = '<recv response="200"/>';
 const CHALLENGE = 'Proxy-Authenticate: Digest realm="trunk", nonce="0123456789", algorithm=MD5';
 
 const receiveRequest = (method, actions = '') =>
@@ -97,7 +96,7 @@ export const PLAY_EARLY_MEDIA_AND_HANG_UP = createScenario(
   receiveRequest('ACK', saveHeader('To', 'callee')),
   '<pause milliseconds="5000"/>',
   sendRequest(1, 'BYE'),
-  RECEIVE_OK,
+  '<recv response="200"/>',
 );
 
 export const ANSWER_AND_REFRESH_SESSION = createScenario(
@@ -105,8 +104,7 @@ export const ANSWER_AND_REFRESH_SESSION = createScenario(
   sendSdp('200 OK'),
   receiveRequest('ACK', saveHeader('To', 'callee')),
   sendRequest(1, 'INVITE', ANSWER_SDP),
-  '<recv response="100" optional="true"/>',
-  RECEIVE_OK,
+  `<recv response="200"><action>${requireMatch('PCMU')}</action></recv>`,
   sendRequest(1, 'ACK'),
   confirmRequest('BYE'),
 );

@@ -4,6 +4,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Plus from 'lucide-react-native/icons/plus';
+import { useRef } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -53,9 +54,21 @@ export function Dialler({ dialler }) {
   const { t } = useTranslation();
   const { number, rate, isLoadingRate, isLowBalance, refusal, canCall } = dialler;
   const isBlocked = !canCall && (isLowBalance || refusal !== null);
+  const scrollViewRef = useRef(null);
+
+  // A short screen has room for either the balance or the number with its price.
+  function revealStatus() {
+    if (isLowBalance) scrollViewRef.current?.scrollTo({ y: 0 });
+    else if (number.text !== '' || refusal) scrollViewRef.current?.scrollToEnd();
+  }
+
   return (
     <>
-      <ScrollView contentContainerClassName="grow gap-3 px-4 pt-1">
+      <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={revealStatus}
+        contentContainerClassName="grow gap-3 px-4 pt-1"
+      >
         <CreditStatus dialler={dialler} />
         <View className="min-h-[110px] grow justify-center gap-3">
           <ShakeOnError error={refusal?.code}>
@@ -63,6 +76,8 @@ export function Dialler({ dialler }) {
           </ShakeOnError>
           {!isLowBalance && <ErrorBanner error={refusal} />}
         </View>
+      </ScrollView>
+      <View className="gap-3 px-4 py-3">
         <Keypad
           onPressDigit={dialler.appendKey}
           leftKey={<Key symbol="+" icon={Plus} onPress={dialler.prependPlus} />}
@@ -75,8 +90,6 @@ export function Dialler({ dialler }) {
             />
           }
         />
-      </ScrollView>
-      <View className="gap-3 px-4 py-3">
         <Button
           icon={isBlocked ? PhoneOff : Phone}
           label={t('dialOut.call')}
