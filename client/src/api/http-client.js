@@ -1,4 +1,5 @@
 import { create as createAxios, isAxiosError, isCancel } from 'axios';
+import EventEmitter from 'eventemitter3';
 
 import { MINUTE_MS } from '../constants/time';
 
@@ -26,7 +27,10 @@ function convertToApiError({ response }) {
   });
 }
 
-/** Returns the axios instance that the API modules take as `http`. */
+/**
+ * Returns the axios instance that the API modules take as `http`. `http.events` emits
+ * 'requestStart' (config) and 'requestEnd' (config, and the response if one arrived).
+ */
 export function createHttpClient({ apiUrl, getToken, ...axiosOptions }) {
   const http = createAxios({
     baseURL: apiUrl,
@@ -34,13 +38,22 @@ export function createHttpClient({ apiUrl, getToken, ...axiosOptions }) {
     headers: { Accept: '*/*' },
     ...axiosOptions,
   });
+  http.events = new EventEmitter();
   http.interceptors.request.use((config) => {
     const token = getToken();
     if (token) config.headers.Authorization = `Bearer ${token}`;
+    http.events.emit('requestStart', config);
     return config;
   });
-  http.interceptors.response.use(null, (error) => {
-    throw isAxiosError(error) && !isCancel(error) ? convertToApiError(error) : error;
-  });
+  http.interceptors.response.use(
+    (response) => {
+      http.events.emit('requestEnd', response.config, response);
+      return response;
+    },
+    (error) => {
+      if (isAxiosError(error)) http.events.emit('requestEnd', error.config, error.response);
+      throw isAxiosError(error) && !isCancel(error) ? convertToApiError(error) : error;
+    },
+  );
   return http;
 }

@@ -2,9 +2,12 @@ import { io } from 'socket.io-client';
 
 import { parser } from './parser';
 
-/** Opens a socket for one connection attempt. RelayConnection owns timeouts and reconnects. */
-export function openRelaySocket({ apiUrl, token, ...socketOptions }) {
-  return io(apiUrl, {
+/**
+ * Opens a socket for one connection attempt. RelayConnection owns timeouts and reconnects.
+ * `onEngineCreated` receives the Engine.IO socket, which also emits the heartbeats.
+ */
+export function openRelaySocket({ apiUrl, token, onEngineCreated, ...socketOptions }) {
+  const socket = io(apiUrl, {
     auth: { token },
     parser,
     transports: ['websocket'],
@@ -13,4 +16,6 @@ export function openRelaySocket({ apiUrl, token, ...socketOptions }) {
     timeout: false,
     ...socketOptions,
   });
+  onEngineCreated?.(socket.io.engine);
+  return socket;
 }
