@@ -8,6 +8,7 @@ import {
   registerAccounts,
   runMemberAction,
 } from '../../client/e2e/support/groups';
+import { sendAttachment } from '../../client/src/media/send-attachment';
 import { leaveGroup } from '../../client/src/messaging/groups/actions';
 import { sendMessage } from '../../client/src/messaging/outgoing-messages';
 import { waitUntil } from '../testing/wait-until';
@@ -19,6 +20,24 @@ const NAMES = [
   'Diego Test',
   'Esi Mock',
   'Farid Sample',
+];
+
+// Too large to download automatically, so the content is never shown.
+const FILE_BYTES = new Uint8Array(1_100_000);
+const ATTACHMENTS = [
+  {
+    kind: 'image',
+    mime: 'image/webp',
+    caption: 'From last spring',
+    details: { width: 1280, height: 800, thumbHash: '3PcNNYSFeXh/d3eld0iHZoZgVwh2' },
+    bytes: FILE_BYTES,
+  },
+  {
+    kind: 'document',
+    mime: 'application/pdf',
+    details: { fileName: 'Trail map.pdf' },
+    bytes: FILE_BYTES,
+  },
 ];
 
 function waitForGroupId(client) {
@@ -49,12 +68,16 @@ test('groups', async ({ createPhone, server }) => {
   for (const client of [amara, diego]) client.setOnline(false);
   ben.openConversation(groupId);
   await phone.sendText('Count me in. Who’s driving?');
+  await expect(phone.getButton('See who')).toBeVisible();
   await captureScreen(phone, 'groups-conversation');
   await phone.getButton('See who').click();
   await server.createClient('Amara Sample', { phoneE164: amara.phoneE164 });
   await expect(phone.getButton('Retry')).toBeVisible();
   await captureScreen(phone, 'groups-message-details');
   await phone.goBack();
+  for (const attachment of ATTACHMENTS) await sendAttachment(chloe.context, groupId, attachment);
+  await expect(phone.getMessages(/From last spring|Trail map/)).toHaveCount(2);
+  await captureScreen(phone, 'groups-attachments');
 
   await phone.getButton('Group info').click();
   await runMemberAction(phone, 'Ben Example', 'Make admin');

@@ -39,7 +39,7 @@ export default function NewGroupScreen() {
 
   return (
     <MemberPicker title={t('groups.newGroup')} selection={selection}>
-      <NameField isLabelHidden placeholder={t('groups.name')} {...input.fieldProps} />
+      <NameField {...input.fieldProps} />
       <ErrorBanner error={submitGroup.error} />
       <Button
         label={t('groups.create')}

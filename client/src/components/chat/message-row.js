@@ -6,6 +6,7 @@ import { MessageBubble } from './message-bubble';
 import { RetryButton } from './retry-button';
 import { SystemMessage } from './system-message';
 import { useFormat } from '../../hooks/use-format';
+import { isFormerMember } from '../groups/former-member-notice';
 import { SenderAvatar, SenderName } from '../groups/message-sender';
 import { Tag } from '../ui/tag';
 
@@ -23,7 +24,9 @@ function UserMessage({ row, conversation }) {
       {sender && !hasBubble(message) && <SenderName sender={sender} className="mb-1 ms-12" />}
       <View className={`flex-row ${isOutgoing(message) ? 'justify-end' : 'justify-start'}`}>
         {sender && <SenderAvatar sender={sender} isShown={!isContinued} />}
-        {hasFailed && <RetryButton messageId={message.id} failureReason={message.failureReason} />}
+        {hasFailed && !isFormerMember(conversation) && (
+          <RetryButton messageId={message.id} failureReason={message.failureReason} />
+        )}
         <MessageBubble
           message={message}
           conversation={conversation}

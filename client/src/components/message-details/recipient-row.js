@@ -9,7 +9,7 @@ import { getMemberName } from '../groups/member-name';
 /** One recipient's copy of the message `messageId`. */
 export function RecipientRow({ messageId, recipient }) {
   const { t } = useTranslation();
-  const { userId, status, failureReason } = recipient;
+  const { userId, status, failureReason, isInAudience } = recipient;
   const hasFailed = status === 'failed';
   return (
     <ContactRow
@@ -18,11 +18,10 @@ export function RecipientRow({ messageId, recipient }) {
       label={getMemberName(t, recipient)}
       description={hasFailed ? describeFailure(t, failureReason, recipient) : undefined}
     >
-      {hasFailed ? (
+      {hasFailed && isInAudience && (
         <RetryButton messageId={messageId} peerId={userId} failureReason={failureReason} />
-      ) : (
-        <StatusIcon status={status} />
       )}
+      {!hasFailed && <StatusIcon status={status} />}
     </ContactRow>
   );
 }
