@@ -34,6 +34,7 @@ export class Account extends EventEmitter {
   #getSettings;
   #http;
   #database = null;
+  #erasure = null;
   #hasRequestedDeletion = false;
   #authorization = {};
 
@@ -74,7 +75,9 @@ export class Account extends EventEmitter {
     await this.#database?.close();
   }
 
-  requestCode(phoneE164) {
+  async requestCode(phoneE164) {
+    // Welcome shows during an erasure, whose end would reset a sign-in in progress.
+    await this.#erasure;
     return requestCode(this.#http, { phoneE164 });
   }
 
@@ -112,8 +115,11 @@ export class Account extends EventEmitter {
   }
 
   async #stopAndErase() {
-    this.#stopContext();
-    await this.#eraseData();
+    this.#erasure = Promise.resolve().then(() => {
+      this.#stopContext();
+      return this.#eraseData();
+    });
+    await this.#erasure;
   }
 
   #startContext() {
