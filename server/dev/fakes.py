@@ -1,5 +1,8 @@
 """Stand-ins for the SMS and push gateways."""
 
+import asyncio
+from collections import defaultdict
+
 
 class FakeSmsGateway:
     def __init__(self) -> None:
@@ -13,6 +16,13 @@ class FakeSmsGateway:
 class FakePushGateway:
     def __init__(self) -> None:
         self.pushed_tokens: list[str] = []
+        self._pending_pushes: defaultdict[str, asyncio.Event] = defaultdict(asyncio.Event)
 
     async def send_push(self, push_token: str) -> None:
         self.pushed_tokens.append(push_token)
+        self._pending_pushes[push_token].set()
+
+    async def wait_for_push(self, push_token: str) -> None:
+        """Consume the next push. Those sent while nothing waits collapse into one."""
+        await self._pending_pushes[push_token].wait()
+        self._pending_pushes[push_token].clear()

@@ -1,5 +1,11 @@
 import { updateVisibility } from '../messaging/read-positions';
 
+/** Connects, or checks a socket that may have died while the system had the app suspended. */
+export function resumeConnection({ connection, network }) {
+  if (connection.isConnected) connection.probeSocket();
+  else if (network.isConnected) connection.connect();
+}
+
 /**
  * Keeps the relay connection in step with the phone's network and the app's foreground state.
  * Adds `network` to `context`: `{ isConnected, type, isExpensive }`.

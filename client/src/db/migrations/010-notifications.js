@@ -1,0 +1,3 @@
+export default `
+ALTER TABLE messages ADD COLUMN isNotified INTEGER NOT NULL DEFAULT 0;
+`;
