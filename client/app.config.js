@@ -54,6 +54,11 @@ module.exports = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
     'expo-localization',
+    'expo-background-task',
+    [
+      'expo-notifications',
+      { icon: require.resolve('./assets/notification-icon.png'), color: light.primary },
+    ],
     '@config-plugins/react-native-webrtc',
     [
       'react-native-notify-kit',

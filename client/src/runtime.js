@@ -1,4 +1,8 @@
+import i18next from 'i18next';
+
 import { Account } from './account/account';
+import { bindBackgroundToAccount } from './background';
+import { describeNotification } from './components/notifications/describe-notification';
 import { bindAccountToStore } from './redux/bind-account';
 import { createPersistedStore } from './redux/store';
 
@@ -8,12 +12,13 @@ export async function startRuntime(createAdapters) {
   const store = await createPersistedStore();
   const account = new Account({ adapters, getSettings: () => store.getState().settings });
   bindAccountToStore(account, store);
-  // Auto-downloads follow the settings.
+  // Auto-downloads, notifications and the foreground service follow the settings.
   let { settings } = store.getState();
   store.subscribe(() => {
     if (store.getState().settings === settings) return;
     settings = store.getState().settings;
     account.context?.transfers.refreshTransfers();
+    account.context?.events.emit('settingsChanged');
   });
   try {
     await account.open();
@@ -21,5 +26,9 @@ export async function startRuntime(createAdapters) {
     await account.close();
     throw error;
   }
+  bindBackgroundToAccount(account, {
+    adapters,
+    describeNotification: (...args) => describeNotification(i18next.t, ...args),
+  });
   return { adapters, store, account };
 }

@@ -14,15 +14,26 @@ import { fileExport, files, temporaryFiles } from './files';
 import { mediaCodec } from './media-codec';
 import { network } from './network';
 import { fileCrypto } from './file-crypto';
-import { overrides } from './overrides';
+import { isPermissionGranted, overrides } from './overrides';
 import { webRtc } from './web-rtc';
+import { FakeBackgroundTask } from '../fakes/background-task';
 import { createFakeBilling } from '../fakes/billing';
 import { FakeCallAudio, FakeForegroundService } from '../fakes/call-devices';
+import { FakeNotifications } from '../fakes/notifications';
+import { createFakePush } from '../fakes/push';
 
 /** The browser preview's stand-ins. Neither its database nor its keys are encrypted at rest. */
 export function createAdapters() {
+  const apiUrl = overrides.apiUrl ?? getDevServerUrl(window.location.hostname);
+  // These have no screen, so end-to-end tests reach them through a global.
+  globalThis.previewSystem = {
+    backgroundTask: new FakeBackgroundTask(),
+    foregroundService: new FakeForegroundService(),
+    notifications: new FakeNotifications({ isGranted: isPermissionGranted('notifications') }),
+  };
   return {
-    apiUrl: overrides.apiUrl ?? getDevServerUrl(window.location.hostname),
+    ...globalThis.previewSystem,
+    apiUrl,
     addressBook,
     appState,
     audio,
@@ -35,11 +46,11 @@ export function createAdapters() {
     fileExport,
     files,
     mediaCodec,
-    foregroundService: new FakeForegroundService(),
     location,
     maps,
     network,
     openRelaySocket,
+    push: overrides.hasPush === false ? undefined : createFakePush(apiUrl),
     reportError: (error) => window.reportError(error),
     secureStore: window.localStorage,
     temporaryFiles,

@@ -9,6 +9,7 @@ export class FakeCallAudio {
 
 /** Records why Android's foreground service would be running. */
 export class FakeForegroundService {
+  isSupported = true;
   reasons = new Set();
 
   async addReason(reason) {

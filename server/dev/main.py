@@ -18,7 +18,7 @@ from dev.blobs import router as blobs_router
 from dev.database import create_temporary_database, get_database_url, prepare_database
 from dev.dial_out import add_dev_dial_out_gateways, load_sample_rates
 from dev.fakes import FakePushGateway, FakeSmsGateway
-from dev.router import create_sms_router
+from dev.router import create_push_router, create_sms_router
 from pipit.app import create_app
 from pipit.gateways import Gateways
 from pipit.settings import Settings
@@ -37,9 +37,11 @@ class DevSettings(Settings):
 
 def create_dev_app(settings: Settings) -> FastAPI:
     sms = FakeSmsGateway()
-    gateways = add_dev_dial_out_gateways(Gateways(sms=sms, push=FakePushGateway()))
+    push = FakePushGateway()
+    gateways = add_dev_dial_out_gateways(Gateways(sms=sms, push=push))
     app = create_app(settings, gateways)
     app.include_router(create_sms_router(sms))
+    app.include_router(create_push_router(push))
     app.include_router(blobs_router)
     # The browser preview is served from the bundler's origin.
     app.add_middleware(

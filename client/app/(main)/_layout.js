@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useSelector } from 'react-redux';
 
 import { CallPresenter } from '../../src/components/call/call-presenter';
+import { NotificationBindings } from '../../src/components/notifications/notification-bindings';
 import { ProfileSetup } from '../../src/components/profile/profile-setup';
 import { AccountContext, useAccount } from '../../src/hooks/use-runtime';
 
@@ -19,6 +20,7 @@ export default function MainLayout() {
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(drawer)" />
           </Stack>
+          <NotificationBindings />
         </CallPresenter>
       ) : (
         <ProfileSetup />

@@ -11,7 +11,7 @@ import {
 } from './credentials';
 import { prepareAccountDeletion } from './deletion';
 import { renewToken, requestCode, revokeToken, verifyCode } from '../api/auth';
-import { deleteOwnAccount } from '../api/users';
+import { deleteOwnAccount, updatePushToken } from '../api/users';
 import { DAY_MS, SECOND_MS } from '../constants/time';
 import { generateKeyPair } from '../crypto/keys';
 import { openDatabase } from '../db/database';
@@ -133,7 +133,10 @@ export class Account extends EventEmitter {
       getSettings: this.#getSettings,
     });
     const { connection, tasks } = this.context;
-    connection.on('connect', () => tasks.run(() => this.#renewOldToken()));
+    connection.on('connect', async () => {
+      await tasks.run(() => this.#renewOldToken());
+      await tasks.run(() => this.#registerPushToken());
+    });
     connection.on('unauthorized', (code) => tasks.run(() => this.#handleRefusedToken(code)));
     this.emit('change');
   }
@@ -162,6 +165,17 @@ export class Account extends EventEmitter {
     if (ageMs < TOKEN_RENEWAL_AGE_MS) return;
     const { token } = await renewToken(this.#http);
     if (this.#authorization === authorization) await this.#saveToken(token);
+  }
+
+  /** Uploads a changed push token. It is stored with the token, because both are revoked together. */
+  async #registerPushToken() {
+    const authorization = this.#authorization;
+    const pushToken = await this.#adapters.push?.registerPush();
+    if (!pushToken || pushToken === authorization.pushToken) return;
+    await updatePushToken(this.#http, { pushToken });
+    if (this.#authorization !== authorization) return;
+    this.#authorization = { ...authorization, pushToken };
+    await saveAuthorization(this.#adapters.secureStore, this.#authorization);
   }
 
   async #saveToken(token) {

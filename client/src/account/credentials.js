@@ -14,7 +14,7 @@ export function saveKeyPair(secureStore, keyPair) {
   return secureStore.setItem(SECRET_KEY_ENTRY, base64.encode(keyPair.secretKey));
 }
 
-/** Returns `{ token, issuedAt }`, `{ refusalCode }` after the server refused the token, or `{}`. */
+/** Returns `{ token, issuedAt, pushToken? }`, `{ refusalCode }` for a refused token, or `{}`. */
 export async function loadAuthorization(secureStore) {
   return JSON.parse((await secureStore.getItem(AUTHORIZATION_ENTRY)) ?? '{}');
 }

@@ -7,11 +7,13 @@ import notifee, {
   AndroidImportance,
 } from 'react-native-notify-kit';
 
-const NOTIFICATION_ID = 'foreground-service';
+import { STATE_TIMEOUT_MS } from '../calls/call-states';
+
+const SERVICE_NOTIFICATION_ID = 'foreground-service';
+const RING_NOTIFICATION_ID = 'incoming-call';
 const OPEN_APP_ACTION = { id: 'default', launchActivity: 'default' };
 
-// In order of priority: the first active reason chooses the notification, whose texts are under
-// `foregroundService.<reason>` in the language files.
+// The texts of a reason are under `foregroundService.<reason>` in the language files.
 const REASONS = {
   // Android refuses this type unless the app is visible and may use the microphone.
   call: {
@@ -22,26 +24,34 @@ const REASONS = {
   incomingCall: {
     serviceType: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING,
     importance: AndroidImportance.HIGH,
-    options: { category: AndroidCategory.CALL, fullScreenAction: OPEN_APP_ACTION },
+    options: {
+      category: AndroidCategory.CALL,
+      fullScreenAction: OPEN_APP_ACTION,
+      timeoutAfter: STATE_TIMEOUT_MS,
+    },
+  },
+  stayConnected: {
+    serviceType: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING,
+    importance: AndroidImportance.LOW,
+    options: { category: AndroidCategory.SERVICE },
   },
 };
 
-async function showNotification(reasons) {
-  const [reason] = reasons;
+async function showNotification(id, reason, serviceOptions) {
   const { importance, options } = REASONS[reason];
   const title = i18next.t(`foregroundService.${reason}.title`);
   await notifee.displayNotification({
-    id: NOTIFICATION_ID,
+    id,
     title,
     body: i18next.t(`foregroundService.${reason}.body`),
     android: {
-      channelId: await notifee.createChannel({ id: reason, name: title, importance }),
-      asForegroundService: true,
-      foregroundServiceTypes: reasons.map((name) => REASONS[name].serviceType),
+      channelId: await notifee.createChannel({ id: reason, name: title, importance, badge: false }),
+      smallIcon: 'notification_icon',
       ongoing: true,
       autoCancel: false,
       pressAction: OPEN_APP_ACTION,
       ...options,
+      ...serviceOptions,
     },
   });
 }
@@ -58,8 +68,19 @@ function createAndroidService() {
 
   async function updateService() {
     const reasons = Object.keys(REASONS).filter((reason) => activeReasons.has(reason));
+    // Android launches a full-screen action only for a new notification. This one comes first,
+    // because the service may be refused in the background.
+    if (activeReasons.has('incomingCall') && !activeReasons.has('call')) {
+      await showNotification(RING_NOTIFICATION_ID, 'incomingCall');
+    } else {
+      await notifee.cancelDisplayedNotification(RING_NOTIFICATION_ID);
+    }
     if (reasons.length > 0) {
-      await showNotification(reasons);
+      const shownReason = reasons.includes('call') ? 'call' : 'stayConnected';
+      await showNotification(SERVICE_NOTIFICATION_ID, shownReason, {
+        asForegroundService: true,
+        foregroundServiceTypes: [...new Set(reasons.map((name) => REASONS[name].serviceType))],
+      });
     } else {
       await notifee.stopForegroundService();
       finishTask();
@@ -67,6 +88,8 @@ function createAndroidService() {
   }
 
   return {
+    isSupported: true,
+
     addReason(reason) {
       activeReasons.add(reason);
       return mutex.runExclusive(updateService);
@@ -86,4 +109,4 @@ function createAndroidService() {
 export const foregroundService =
   Platform.OS === 'android'
     ? createAndroidService()
-    : { addReason: async () => {}, removeReason: async () => {} };
+    : { isSupported: false, addReason: async () => {}, removeReason: async () => {} };

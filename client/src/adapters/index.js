@@ -1,6 +1,7 @@
 import { addressBook } from './address-book';
 import { appState } from './app-state';
 import { audio } from './audio';
+import { backgroundTask } from './background-task';
 import { callAudio } from './call-audio';
 import { foregroundService } from './foreground-service';
 import { webRtc } from './web-rtc';
@@ -13,6 +14,7 @@ import { mediaCodec } from './media-codec';
 import { location } from './location';
 import { maps } from './maps';
 import { network } from './network';
+import { notifications } from './notifications';
 import { secureStore } from './secure-store';
 import { system } from './system';
 import { createHttpClient } from '../api/http-client';
@@ -26,6 +28,7 @@ export function createNativeAdapters(apiUrl) {
     addressBook,
     appState,
     audio,
+    backgroundTask,
     callAudio,
     clock: systemClock,
     createHttpClient,
@@ -38,6 +41,7 @@ export function createNativeAdapters(apiUrl) {
     location,
     maps,
     network,
+    notifications,
     openRelaySocket,
     reportError: createErrorReporter(network),
     secureStore,

@@ -34,6 +34,11 @@ export async function updateProfile(http, body) {
   return (await http.patch('/users/me', body)).data;
 }
 
+/** @param {Schemas['PushTokenUpdate']} body */
+export async function updatePushToken(http, body) {
+  await http.put('/users/me/push-token', body);
+}
+
 export async function uploadAvatar(http, image) {
   // axios sends a view's whole backing buffer, so copy the view.
   const body = new Uint8Array(image).buffer;

@@ -14,10 +14,12 @@ function getLogState({ connectedAt, endReason }) {
 }
 
 /** Shows a missed call in its chat, and emits 'callMissed'. */
-export async function announceMissedCall({ clock, events }, tx, { id, peerId, media }) {
+export async function announceMissedCall({ clock, events, visibility }, tx, { id, peerId, media }) {
+  const isUnread = !visibility.isConversationVisible(peerId);
   const details = { type: media === 'video' ? 'missedVideoCall' : 'missedVoiceCall' };
   await insertConversation(tx, { id: peerId, type: 'direct' });
-  await appendSystemMessage(tx, { conversationId: peerId, senderId: peerId, details }, clock.now());
+  const message = { conversationId: peerId, senderId: peerId, details, isUnread };
+  await appendSystemMessage(tx, message, clock.now());
   tx.afterCommit(() => events.emit('callMissed', { id, peerId, media }));
 }
 

@@ -7,6 +7,10 @@ export const DEFAULT_SETTINGS = {
   autoDownloadWifiMaxBytes: 1_000_000,
   // null until the user has chosen.
   treatWifiAsMetered: null,
+  showNotifications: true,
+  showNotificationPreviews: true,
+  hasRequestedNotifications: false,
+  stayConnected: true,
   // 'system', 'light' or 'dark'.
   appearance: 'system',
 };

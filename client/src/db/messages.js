@@ -70,7 +70,8 @@ export function setMessageStatus(db, id, { status, failureReason }) {
 /** Marks the conversation's messages as read, and returns the senders of those that were not. */
 export async function clearUnreadMessages(db, conversationId) {
   const rows = await db.getAll(
-    'SELECT DISTINCT senderId FROM messages WHERE conversationId = ? AND isUnread = 1',
+    `SELECT DISTINCT senderId FROM messages
+     WHERE conversationId = ? AND isUnread = 1 AND kind != 'system'`,
     [conversationId],
   );
   await db.run('UPDATE messages SET isUnread = 0 WHERE conversationId = ? AND isUnread = 1', [

@@ -18,6 +18,6 @@ export async function appendMessage(tx, message, now) {
 }
 
 /** Stores a notice that `senderId` caused. `details.type` selects its text. */
-export function appendSystemMessage(tx, { conversationId, senderId, details }, now) {
-  return appendMessage(tx, { conversationId, senderId, kind: 'system', details }, now);
+export function appendSystemMessage(tx, { conversationId, senderId, details, isUnread }, now) {
+  return appendMessage(tx, { conversationId, senderId, kind: 'system', details, isUnread }, now);
 }

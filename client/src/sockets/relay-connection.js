@@ -1,10 +1,11 @@
 import EventEmitter from 'eventemitter3';
 
-import { MINUTE_MS } from '../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../constants/time';
 import { splitIntoBatches } from '../utils/arrays';
 import { getBackoffMs } from '../utils/backoff';
 
 const CONNECT_TIMEOUT_MS = MINUTE_MS;
+const MIN_PROBE_TIMEOUT_MS = 5 * SECOND_MS;
 // The backoff restarts only after this long, so a socket that keeps closing cannot drain data.
 const STABLE_CONNECTION_MS = MINUTE_MS / 2;
 const TOKEN_REFUSALS = ['token_invalid', 'token_revoked'];
@@ -13,8 +14,8 @@ const TOKEN_REFUSALS = ['token_invalid', 'token_revoked'];
  * The one owner of the relay socket. Each attempt uses a new socket, so nothing emitted for one
  * connection is buffered into the next.
  *
- * Emits each relay event by its name, 'connect', 'disconnect', 'unauthorized' with the refusal
- * code, and 'status' with 'offline', 'connecting' or 'connected'.
+ * Emits each relay event by its name and as 'relayEvent', 'connect', 'disconnect', 'unauthorized'
+ * with the refusal code, and 'status' with 'offline', 'connecting' or 'connected'.
  */
 export class RelayConnection extends EventEmitter {
   status = 'offline';
@@ -24,6 +25,7 @@ export class RelayConnection extends EventEmitter {
   #timer = null;
   #failureCount = 0;
   #isEnabled = false;
+  #connectDurationMs = 0;
 
   constructor({ openSocket, clock }) {
     super();
@@ -54,31 +56,45 @@ export class RelayConnection extends EventEmitter {
     if (this.#isEnabled) this.#startAttempt();
   }
 
+  /** Replaces a connected socket unless the relay acknowledges an empty event in time. */
+  probeSocket() {
+    const timeoutMs = MIN_PROBE_TIMEOUT_MS + this.#connectDurationMs;
+    this.#setTimer(() => this.reconnect(), Math.min(timeoutMs, CONNECT_TIMEOUT_MS));
+    this.sendEvent('msg:send', [], () => this.#startStabilityTimer());
+  }
+
   /** Emits to the relay, or does nothing while disconnected. A final function receives the ack. */
   sendEvent(event, ...args) {
     if (this.isConnected) this.#socket.emit(event, ...args);
   }
 
   #startAttempt() {
+    const startedAt = this.#clock.now();
     const socket = this.#openSocket();
     this.#socket = socket;
     // Retries stay 'offline', so that the banner does not flicker.
     if (this.#failureCount === 0) this.#setStatus('connecting');
     this.#setTimer(() => this.#retryAfterBackoff(), CONNECT_TIMEOUT_MS);
     socket.onAny((event, ...args) => this.#handleRelayEvent(event, args));
-    socket.on('connect', () => this.#handleConnect());
+    socket.on('connect', () => this.#handleConnect(startedAt));
     socket.on('disconnect', () => this.#retryAfterBackoff());
     socket.on('connect_error', (error) => this.#handleConnectError(error));
   }
 
   #handleRelayEvent(event, args) {
+    this.emit('relayEvent');
     // The relay joins a group's replies into one frame, as pairs of a peer id and an envelope.
     const argumentLists = event === 'msg:deliver' ? splitIntoBatches(args, 2) : [args];
     for (const argumentList of argumentLists) this.emit(event, ...argumentList);
   }
 
-  #handleConnect() {
+  #startStabilityTimer() {
     this.#setTimer(() => (this.#failureCount = 0), STABLE_CONNECTION_MS);
+  }
+
+  #handleConnect(startedAt) {
+    this.#connectDurationMs = Math.abs(this.#clock.now() - startedAt);
+    this.#startStabilityTimer();
     this.#setStatus('connected');
     this.emit('connect');
   }

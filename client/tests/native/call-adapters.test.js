@@ -25,7 +25,8 @@ test('the foreground service follows its reasons, on Android alone', async () =>
     android.foregroundServiceTypes,
   ]);
   const androidNotifications = [
-    ['Incoming call', [REMOTE_MESSAGING]],
+    ['Incoming call', undefined],
+    ['Staying connected', [REMOTE_MESSAGING]],
     ['Call in progress', [MICROPHONE, REMOTE_MESSAGING]],
     ['Call in progress', [MICROPHONE]],
   ];

@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import './mocks/voice';
 import './mocks/media';
 import './mocks/calls';
+import './mocks/background';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>

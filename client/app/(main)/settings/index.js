@@ -4,6 +4,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NotificationsRow } from '../../../src/components/notifications/notifications-row';
 import { AppearanceRow } from '../../../src/components/settings/appearance-row';
 import { DataSection } from '../../../src/components/settings/data-section';
 import { PrivacySection } from '../../../src/components/settings/privacy-section';
@@ -22,6 +23,7 @@ export default function SettingsScreen() {
       <DataSection />
       <PrivacySection />
       <SettingsSection label={t('app')}>
+        <NotificationsRow />
         <AppearanceRow />
       </SettingsSection>
       <RowCard className="mt-3">

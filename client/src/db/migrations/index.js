@@ -7,6 +7,7 @@ import createVoiceDrafts from './006-voice-drafts';
 import createUsage from './007-usage';
 import createMessageActions from './008-message-actions';
 import createSearch from './009-search';
+import createNotifications from './010-notifications';
 
 // `PRAGMA user_version` counts the applied entries. Append only; never edit a released one.
 export const MIGRATIONS = [
@@ -19,4 +20,5 @@ export const MIGRATIONS = [
   createUsage,
   createMessageActions,
   createSearch,
+  createNotifications,
 ];
