@@ -1,4 +1,8 @@
+import { SECOND_MS } from '../constants/time';
 import { updateVisibility } from '../messaging/read-positions';
+
+// After less time in the background, the socket is trusted without the bytes of a probe.
+const MIN_SUSPENSION_MS = 10 * SECOND_MS;
 
 /** Connects, or checks a socket that may have died while the system had the app suspended. */
 export function resumeConnection({ connection, network }) {
@@ -11,7 +15,7 @@ export function resumeConnection({ connection, network }) {
  * Adds `network` to `context`: `{ isConnected, type, isExpensive }`.
  */
 export function attachConnectivity(context) {
-  const { adapters, connection, events } = context;
+  const { adapters, clock, connection, events } = context;
   context.network = { isConnected: false, type: 'unknown', isExpensive: true };
 
   const unsubscribeFromNetwork = adapters.network.subscribe((network) => {
@@ -23,9 +27,18 @@ export function attachConnectivity(context) {
     events.emit('networkChanged', network);
   });
 
+  let backgroundedAt = null;
+
+  function handleForeground() {
+    const backgroundMs = backgroundedAt === null ? 0 : Math.abs(clock.now() - backgroundedAt);
+    backgroundedAt = null;
+    if (backgroundMs >= MIN_SUSPENSION_MS || !connection.isConnected) resumeConnection(context);
+  }
+
   const unsubscribeFromAppState = adapters.appState.subscribe((isForeground) => {
     updateVisibility(context, { isForeground });
-    if (isForeground && context.network.isConnected) connection.connect();
+    if (!isForeground) backgroundedAt ??= clock.now();
+    else handleForeground();
     events.emit('foregroundChanged', isForeground);
   });
 
