@@ -7,6 +7,8 @@ export class MemoryRelay {
   /** Every event that the relay emitted, in the same form. */
   emittedEvents = [];
   pushedUserIds = [];
+  /** An optional callback that receives the user id of each push. */
+  onPush = null;
   #clock;
   #users;
   #sockets = new Map();
@@ -85,13 +87,18 @@ export class MemoryRelay {
 
   #forwardRequest(requesterId, peerId) {
     this.#getHints(requesterId).delete(peerId);
-    if (!this.emitToUser(peerId, 'msg:request', requesterId)) this.pushedUserIds.push(peerId);
+    if (!this.emitToUser(peerId, 'msg:request', requesterId)) this.#sendPush(peerId);
   }
 
   #storeHint(senderId, recipientId, shouldPush) {
     this.#getHints(recipientId).add(senderId);
     this.emitToUser(recipientId, 'msg:pending', [senderId]);
-    if (shouldPush) this.pushedUserIds.push(recipientId);
+    if (shouldPush) this.#sendPush(recipientId);
+  }
+
+  #sendPush(userId) {
+    this.pushedUserIds.push(userId);
+    this.onPush?.(userId);
   }
 
   #listUnknownIds(entries) {
