@@ -1,0 +1,5 @@
+export const CATEGORY_FILLS = {
+  messages: 'bg-chart-messages',
+  media: 'bg-chart-media',
+  calls: 'bg-chart-calls',
+};
