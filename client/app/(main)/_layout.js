@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { CallPresenter } from '../../src/components/call/call-presenter';
 import { NotificationBindings } from '../../src/components/notifications/notification-bindings';
 import { ProfileSetup } from '../../src/components/profile/profile-setup';
+import { BudgetPrompts } from '../../src/components/usage/budget-prompts';
 import { AccountContext, useAccount } from '../../src/hooks/use-runtime';
 
 export const unstable_settings = { anchor: '(drawer)' };
@@ -21,6 +22,7 @@ export default function MainLayout() {
             <Stack.Screen name="(drawer)" />
           </Stack>
           <NotificationBindings />
+          <BudgetPrompts />
         </CallPresenter>
       ) : (
         <ProfileSetup />

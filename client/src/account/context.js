@@ -10,17 +10,21 @@ import { attachMessaging } from '../messaging';
 import { attachConnectivity } from './connectivity';
 import { TaskRunner } from './task-runner';
 import { RelayConnection } from '../sockets/relay-connection';
+import { attachUsage } from '../usage';
+import { meterRelayEngine } from '../usage/relay-traffic';
 
 /**
  * Starts the services of a signed-in user and returns the `context` that holds them. Feature
  * modules take it as their first parameter, and release their resources on its 'stop' event.
  *
  * `events` also emits 'messageReceived' (message), 'keyChanged', 'sessionEstablished' and
- * 'accountDeleted' (peerId), 'networkChanged' (network) and 'foregroundChanged' (isForeground).
+ * 'accountDeleted' (peerId), 'networkChanged' (network), 'foregroundChanged' (isForeground) and
+ * 'settingsChanged'.
  */
 export function startContext({ adapters, database, http, identity, getToken, getSettings }) {
   const { apiUrl, clock } = adapters;
-  const openSocket = () => adapters.openRelaySocket({ apiUrl, token: getToken() });
+  const onEngineCreated = (engine) => meterRelayEngine(context, engine);
+  const openSocket = () => adapters.openRelaySocket({ apiUrl, token: getToken(), onEngineCreated });
   const context = {
     adapters,
     clock,
@@ -33,6 +37,7 @@ export function startContext({ adapters, database, http, identity, getToken, get
     tasks: new TaskRunner(adapters.reportError),
   };
   context.directory = new Directory(context);
+  attachUsage(context);
   attachMessaging(context);
   attachMedia(context);
   attachStrangerMatching(context);

@@ -7,6 +7,10 @@ export const DEFAULT_SETTINGS = {
   autoDownloadWifiMaxBytes: 1_000_000,
   // null until the user has chosen.
   treatWifiAsMetered: null,
+  // The monthly limit of metered bytes, or null for none.
+  budgetBytes: null,
+  budgetRenewalDay: 1,
+  dismissedBudgetNoticeId: null,
   showNotifications: true,
   showNotificationPreviews: true,
   hasRequestedNotifications: false,

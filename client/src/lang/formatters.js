@@ -18,6 +18,7 @@ export function createFormatters(language, t) {
   const weekdayFormat = createDateFormat({ weekday: 'long' });
   const dateFormat = createDateFormat({ day: 'numeric', month: 'short' });
   const yearDateFormat = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const monthFormat = createDateFormat({ month: 'long' });
   const integerFormat = new Intl.NumberFormat(locale);
   const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 
@@ -27,6 +28,10 @@ export function createFormatters(language, t) {
   const formatNumber = (value) => integerFormat.format(value);
 
   const formatTime = (time) => timeFormat.format(limitToNow(time));
+
+  const formatDate = (time) => dateFormat.format(time);
+
+  const formatMonth = (time) => monthFormat.format(time);
 
   function formatDay(time) {
     const ageDays = countCalendarDays(limitToNow(time), Date.now());
@@ -67,10 +72,12 @@ export function createFormatters(language, t) {
 
   return {
     formatBytes,
+    formatDate,
     formatDay,
     formatDuration,
     formatError,
     formatMoney,
+    formatMonth,
     formatNumber,
     formatTime,
     formatTimeOrDay,

@@ -8,6 +8,8 @@ import { NewPhoneNotice } from '../../../src/components/chat-list/new-phone-noti
 import { Header } from '../../../src/components/ui/header';
 import { IconButton } from '../../../src/components/ui/icon-button';
 import { Screen } from '../../../src/components/ui/screen';
+import { BudgetNotice } from '../../../src/components/usage/budget-notice';
+import { UsageHeaderChip } from '../../../src/components/usage/usage-links';
 
 export default function ChatsScreen() {
   const { t } = useTranslation();
@@ -20,8 +22,11 @@ export default function ChatsScreen() {
         leading={
           <IconButton icon={Menu} label={t('chats.openMenu')} onPress={navigation.openDrawer} />
         }
-      />
+      >
+        <UsageHeaderChip />
+      </Header>
       <StatusBanners className="mx-4 mb-2" />
+      <BudgetNotice className="mx-4 mb-2" />
       <NewPhoneNotice className="mx-4 mb-2" />
       <ChatList />
     </Screen>

@@ -9,6 +9,7 @@ import { SettingsSection } from './settings-page';
 import { useFormat } from '../../hooks/use-format';
 import { useStorageUsage } from '../../hooks/use-storage-usage';
 import { MenuRow } from '../ui/card';
+import { UsageRow } from '../usage/usage-links';
 
 function summarizeAutoDownload({ autoDownloadCellular, autoDownloadWifi, treatWifiAsMetered }) {
   const isOnForWifi = treatWifiAsMetered ? autoDownloadCellular : autoDownloadWifi;
@@ -31,6 +32,7 @@ export function DataSection() {
         value={t(`autoDownload.summary.${autoDownloadSummary}`)}
         onPress={() => router.navigate('/settings/auto-download')}
       />
+      <UsageRow />
       <MenuRow
         hasChevron
         icon={HardDrive}

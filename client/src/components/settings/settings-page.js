@@ -5,11 +5,11 @@ import { Header } from '../ui/header';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 
-/** A scrolling screen of cards. */
-export function SettingsPage({ title, children }) {
+/** A scrolling screen of cards. `action` sits at the end of the header. */
+export function SettingsPage({ title, action, children }) {
   return (
     <Screen className="bg-background">
-      <Header title={title} />
+      <Header title={title}>{action}</Header>
       <ScrollView contentContainerClassName="grow gap-2.5 px-4 pb-4 pt-1">{children}</ScrollView>
     </Screen>
   );

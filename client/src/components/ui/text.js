@@ -12,6 +12,8 @@ export const TEXT_STYLES = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 };
 
+export const TABULAR_DIGITS_STYLE = { fontVariant: ['tabular-nums'] };
+
 /** Text in one of TEXT_STYLES. `color` is a colour token. */
 export function Text({ variant = 'body', color = 'text', weight, style, ...props }) {
   const { colors } = useTheme();
