@@ -45,6 +45,6 @@ export function useStartCall() {
   const context = useAccountContext();
   return (peerId, media) => {
     if (context.calls.isInProgress) openCallScreen();
-    else placeCall(context, peerId, media);
+    else context.budget.requestCall(media, () => placeCall(context, peerId, media));
   };
 }

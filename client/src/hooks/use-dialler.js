@@ -15,7 +15,7 @@ import { getPhoneCountry } from '../utils/phone-number';
  * `loadError` why the balance or the rate is missing. Each has a `code` under `errors`.
  */
 export function useDialler(initialText) {
-  const { calls, dialOut, identity } = useAccountContext();
+  const { budget, calls, dialOut, identity } = useAccountContext();
   const homeCountry = getPhoneCountry(identity.phoneE164);
   const [dialString, setDialString] = useState(() => convertToDialString(initialText, homeCountry));
   const [actionRefusal, setActionRefusal] = useState(null);
@@ -37,10 +37,12 @@ export function useDialler(initialText) {
     else setActionRefusal({ code: 'no_number_in_text' });
   }
 
+  const dialNumber = () => dialOut.startCall(number.phoneE164, rate).catch(setActionRefusal);
+
   function startCall() {
     setActionRefusal(null);
     if (calls.isInProgress) setActionRefusal({ code: 'dial_out_in_progress' });
-    else if (number.phoneE164) dialOut.startCall(number.phoneE164, rate).catch(setActionRefusal);
+    else if (number.phoneE164) budget.requestCall('pstn', dialNumber);
     else setActionRefusal({ code: number.isShort ? 'short_number' : 'invalid_phone_number' });
   }
 

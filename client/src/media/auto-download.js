@@ -19,6 +19,7 @@ export function getMaxAutoDownloadBytes(network, settings) {
 export async function decideAutoDownload(context, attachment) {
   const { network } = context;
   const settings = context.getSettings();
+  if (context.budget.isEnforced) return 'wait';
   if (attachment.sizeBytes > getMaxAutoDownloadBytes(network, settings)) return 'wait';
   if (!(await isTrustedSender(context.database, attachment))) return 'wait';
   return network.isCostUnknown && settings.treatWifiAsMetered === null ? 'ask' : 'download';

@@ -89,7 +89,7 @@ export class TransferQueue extends EventEmitter {
       (key) => this.#transfers.get(key).isRunning,
     );
     const discardedPaths = await listDiscardedFiles(this.#context.database);
-    const jobs = await this.#listJobs();
+    const jobs = await this.#context.budget.selectAllowedJobs(await this.#listJobs());
     for (const [key, transfer] of this.#transfers) {
       if (jobs.has(key)) continue;
       await transfer.abortAttempt();

@@ -8,6 +8,7 @@ import { CallHeader } from './call-header';
 import { CallIdentity } from './call-identity';
 import { CostChip } from './cost-chip';
 import { VOICE_BYTES_PER_MINUTE } from '../../calls/video-limits';
+import { BudgetWarning } from '../usage/budget-notice';
 
 export function IncomingCall({ call, snapshot }) {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function IncomingCall({ call, snapshot }) {
           <CostChip bytesPerMinute={VOICE_BYTES_PER_MINUTE} />
         )}
       </CallIdentity>
+      <BudgetWarning className="mx-3 mb-6" />
       <View className="flex-row pb-12">
         <CallControl
           isLarge

@@ -11,17 +11,25 @@ import { VideoLayout } from './video-layout';
 import { VideoNotice } from './video-notice';
 import { isIncomingRing } from '../../calls/call-states';
 import { useStartCall } from '../../hooks/use-call';
+import { useAccountContext } from '../../hooks/use-runtime';
 
 function CameraControls({ call, snapshot }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'call.controls' });
+  const { budget } = useAccountContext();
   const { isCameraOn, isOwnVideoPaused } = snapshot.video;
+
+  function toggleCamera() {
+    if (isCameraOn) call.setCameraOn(false);
+    else budget.requestCall('video', () => call.setCameraOn(true));
+  }
+
   return (
     <>
       <CallControl
         icon={isOwnVideoPaused ? VideoOff : Video}
         label={t(isOwnVideoPaused ? 'paused' : 'video')}
         isOn={isCameraOn}
-        onPress={() => call.setCameraOn(!isCameraOn)}
+        onPress={toggleCamera}
       />
       <CallControl
         icon={SwitchCamera}
