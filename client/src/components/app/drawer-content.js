@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Grip from 'lucide-react-native/icons/grip';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
@@ -6,6 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { DATA_USAGE_PATH } from '../../hooks/use-usage';
 import { BalanceLabel } from '../dial-out/balance-label';
 import { ProfileSummary } from '../profile/profile-summary';
 import { Logo } from '../ui/artwork';
@@ -13,6 +15,7 @@ import { Icon } from '../ui/icon';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+import { DrawerDataCard } from '../usage/drawer-data-card';
 
 function DrawerLink({ icon, label, isSelected = false, trailing, onPress }) {
   const fill = isSelected ? 'bg-primary-container' : 'bg-surface';
@@ -46,6 +49,7 @@ export function DrawerContent({ navigation }) {
     <Screen className="bg-surface">
       <ScrollView contentContainerClassName="gap-1 px-4 pt-5">
         <ProfileSummary className="mb-4" />
+        <DrawerDataCard onOpenUsage={() => openScreen(DATA_USAGE_PATH)} />
         <DrawerLink
           isSelected
           icon={MessageCircle}
@@ -58,6 +62,11 @@ export function DrawerContent({ navigation }) {
           label={t('dialOut.title')}
           trailing={<BalanceLabel />}
           onPress={() => openScreen('/dial-out')}
+        />
+        <DrawerLink
+          icon={ChartNoAxesColumn}
+          label={t('usage.title')}
+          onPress={() => openScreen(DATA_USAGE_PATH)}
         />
         <DrawerLink
           icon={Settings}
