@@ -132,6 +132,24 @@ test('a file is downloaded while a process that stored it is shut down', async (
   expect(Buffer.compare(receivedBytes, bytes)).toBe(0);
 });
 
+test('nginx passes every socket as soon as failed processes are back', async () => {
+  const { openRelaySocket } = createAdapters();
+  const sockets = [];
+  const readRefusal = async () => {
+    const socket = openRelaySocket({ apiUrl: cluster.apiUrl, token: 'invalid' });
+    sockets.push(socket);
+    return (await new Promise((resolve) => socket.once('connect_error', resolve))).message;
+  };
+  await Promise.all(cluster.servers.map((server) => server.kill()));
+  await expect(createHttp().get('/health')).rejects.toMatchObject({ code: 'unavailable' });
+  await Promise.all(cluster.servers.map((server) => server.start()));
+
+  const refusals = await Promise.all(Array.from({ length: 10 }, readRefusal));
+  for (const socket of sockets) socket.disconnect();
+  // Only a server process refuses with this code.
+  expect(refusals).toEqual(Array(10).fill('token_invalid'));
+});
+
 test('a test login is refused', async () => {
   const client = await openClient();
   await expect(client.signIn(TEST_LOGINS[0])).rejects.toMatchObject({ status: 404 });
