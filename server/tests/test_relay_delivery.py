@@ -95,7 +95,21 @@ async def test_request_deletes_the_hint_first(session, alice, bob, alice_socket,
     await alice_socket.emit("msg:pending", [[bob.id, False]])
     await bob_socket.emit("msg:request", [alice.id])
     assert await alice_socket.receive_event() == ["msg:request", bob.id]
-    assert await list_hints(session) == []
+    # The row lock waits for the deletion's commit.
+    assert (await session.exec(select(DeliveryHint).with_for_update())).all() == []
+
+
+async def test_request_that_was_not_forwarded_keeps_the_hint(
+    app, session, alice, bob, alice_socket, bob_socket, monkeypatch
+):
+    async def raise_routing_error(*arguments):
+        raise OSError("connection lost")
+
+    await alice_socket.emit("msg:pending", [[bob.id, False]])
+    monkeypatch.setattr(app.state.socket_router, "emit_to_user", raise_routing_error)
+    await bob_socket.send_event("msg:request", [alice.id])
+    await bob_socket.wait_for_close()
+    assert await list_hints(session) == [(bob.id, alice.id)]
 
 
 async def test_repeated_request_is_delayed_not_dropped(alice, bob, alice_socket, bob_socket):

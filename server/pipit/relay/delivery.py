@@ -101,10 +101,13 @@ class DeliveryService:
 
     async def _forward_request(self, requester_id: str, peer_id: str) -> None:
         async with self._disconnect_on_failure(requester_id):
-            # Delete first: the peer's answer may store a new hint, which must survive.
             async with self._session_factory() as session:
+                # Delete first: the peer's answer may store a new hint, which must survive.
                 await hints.delete_hints(session, requester_id, [peer_id])
-            if not await self._router.emit_to_user(peer_id, "msg:request", requester_id):
+                has_socket = await self._router.emit_to_user(peer_id, "msg:request", requester_id)
+                # Commit last: after a failure, the hint makes the requester ask again.
+                await session.commit()
+            if not has_socket:
                 self._pushes.schedule_action(requester_id, peer_id)
 
     async def _send_push(self, source_id: str, target_id: str) -> None:

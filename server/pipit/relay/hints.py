@@ -42,12 +42,12 @@ async def list_hinted_peer_ids(session: AsyncSession, user_id: str) -> list[str]
 
 
 async def delete_hints(session: AsyncSession, user_id: str, peer_ids: Collection[str]) -> None:
+    """Delete in the caller's transaction."""
     await session.exec(
         delete(DeliveryHint).where(
             col(DeliveryHint.user_id) == user_id, col(DeliveryHint.peer_id).in_(peer_ids)
         )
     )
-    await session.commit()
 
 
 async def delete_expired_hints(session: AsyncSession) -> None:
