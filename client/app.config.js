@@ -29,6 +29,7 @@ module.exports = {
       'android.permission.VIBRATE',
     ],
     blockedPermissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
     ],
