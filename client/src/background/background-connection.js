@@ -60,7 +60,7 @@ export class BackgroundConnection {
   /** Connects, exchanges what is waiting and notifies. Resolves when the app may be suspended. */
   async runExchange() {
     resumeConnection(this.#context);
-    // After a cold start, the network's state is unknown at first.
+    // Not `isConnected`, which is also false after a cold start until the network adapter reports.
     if (this.#context.network.type !== 'none') await this.#holdSocket(EXCHANGE_IDLE_TIMEOUT_MS);
     await this.#context.notifier.refreshNotifications();
   }

@@ -87,6 +87,14 @@ describe('without push or Stay connected', () => {
     expect(await listNotificationTexts(bob)).toEqual([['Alice (2)', 'two']]);
   });
 
+  test('an exchange after a cold start waits for the first network state', async () => {
+    bob.adapters.network.setValue({ isConnected: false, type: 'unknown' });
+    await exchangeText(simulation, alice, bob, 'one');
+    simulation.clock.setTimeout(() => bob.setOnline(true), SECOND_MS);
+    await simulation.advanceUntilSettled(runExchange(bob));
+    expect(await listNotificationTexts(bob)).toEqual([['Alice', 'one']]);
+  });
+
   test('an exchange that cannot connect ends after 3 minutes', async () => {
     bob.link.roundTripMs = HOUR_MS;
     const onEnd = jest.fn();
