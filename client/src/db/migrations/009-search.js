@@ -1,1 +1,3 @@
-export default ``;
+export default `
+ALTER TABLE messages ADD COLUMN searchText TEXT;
+`;
