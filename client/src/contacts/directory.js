@@ -86,14 +86,14 @@ export class Directory {
 
   /**
    * Returns the WebP bytes of an avatar, downloading each `avatarRef` once. For a stranger or a
-   * blocked contact it downloads nothing and returns null.
+   * blocked contact, or beyond the data budget, it downloads nothing and returns null.
    */
   loadAvatar(userId, avatarRef) {
-    const { database, http } = this.#context;
+    const { budget, database, http } = this.#context;
     return this.#avatarQueue.runTask(userId, async () => {
       const storedImage = await getAvatarImage(database, userId, avatarRef);
       if (storedImage) return storedImage;
-      if (!(await mayDownloadAvatar(database, userId))) return null;
+      if (budget.isEnforced || !(await mayDownloadAvatar(database, userId))) return null;
       const image = await downloadAvatar(http, userId);
       await saveAvatarImage(database, userId, avatarRef, image);
       return image;
