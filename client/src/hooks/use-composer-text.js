@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useState } from 'react';
 
+import { useDraft } from './use-draft';
 import { useAccountContext } from './use-runtime';
 import { MESSAGE_TEXT_LIMIT } from '../constants/limits';
 import { normalizeMessageText, sendText } from '../messaging/outgoing-messages';
@@ -9,7 +9,7 @@ import { isWithinLimit } from '../utils/text';
 /** Holds the composer's `text`. `body` is that text as it would be sent. */
 export function useComposerText(conversationId) {
   const context = useAccountContext();
-  const [text, setText] = useState('');
+  const [text, setText] = useDraft(conversationId);
   const body = normalizeMessageText(text);
   const isTooLong = !isWithinLimit(body, MESSAGE_TEXT_LIMIT);
 
