@@ -118,7 +118,7 @@ export function PictureBubble({ message, isContinuation }) {
         </View>
         <View
           pointerEvents="box-none"
-          className="items-center justify-center gap-1.5 px-2 py-7"
+          className="items-center justify-center gap-1.5 px-2 py-9"
           style={{ minHeight: getPictureHeight(message.details) }}
         >
           <CenterControl message={message} transfer={transfer} />
