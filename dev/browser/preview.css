@@ -12,3 +12,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A covered screen keeps its layout, as on a phone, so that its list keeps its position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
