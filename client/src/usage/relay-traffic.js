@@ -6,7 +6,7 @@ import {
   sumTraffic,
 } from './traffic';
 
-const UPGRADE_REQUEST_BYTES = 240;
+const UPGRADE_REQUEST_BYTES = 260;
 const UPGRADE_RESPONSE_BYTES = 130;
 // Only a client masks its WebSocket frames.
 const MASK_BYTES = 4;

@@ -9,8 +9,8 @@ const MAX_TLS_RECORD_BYTES = 16_384;
 
 /** The assumed size of a public certificate chain. JavaScript cannot read the real one. */
 export const CERTIFICATE_CHAIN_BYTES = 2500;
-const CLIENT_HELLO_BYTES = 330;
-const SERVER_HELLO_BYTES = 310;
+const CLIENT_HELLO_BYTES = 280;
+const SERVER_HELLO_BYTES = 360;
 const TCP_HANDSHAKE = { bytesIn: 60, bytesOut: 112 };
 const TLS_FINISHED = { bytesIn: 0, bytesOut: 80 };
 const TLS_AND_TCP_CLOSE = { bytesIn: 128, bytesOut: 180 };

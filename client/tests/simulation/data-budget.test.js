@@ -78,6 +78,11 @@ describe("when the recipient's budget is exhausted", () => {
     expect(fixture.bob.context.budget.heldJobs).toEqual([]);
   });
 
+  test('a profile photo is not downloaded', async () => {
+    const { alice, bob } = fixture;
+    expect(await bob.context.directory.loadAvatar(alice.userId, 'avatarRef')).toBeNull();
+  });
+
   test('auto-download resumes on unmetered Wi-Fi', async () => {
     fixture.bob.adapters.network.setValue(WIFI);
     await fixture.simulation.advanceTime();
