@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
 import Menu from 'lucide-react-native/icons/menu';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatusBanners } from '../../../src/components/app/status-banners';
@@ -8,12 +9,17 @@ import { NewPhoneNotice } from '../../../src/components/chat-list/new-phone-noti
 import { Header } from '../../../src/components/ui/header';
 import { IconButton } from '../../../src/components/ui/icon-button';
 import { Screen } from '../../../src/components/ui/screen';
+import { SearchField } from '../../../src/components/ui/search-field';
 import { BudgetNotice } from '../../../src/components/usage/budget-notice';
 import { UsageHeaderChip } from '../../../src/components/usage/usage-links';
+import { useConversations } from '../../../src/hooks/use-chat-list';
 
 export default function ChatsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { data: conversations, error } = useConversations();
+  const [query, setQuery] = useState('');
+  const isSearchShown = conversations?.length > 0 || query !== '';
   return (
     <Screen>
       <Header
@@ -25,10 +31,13 @@ export default function ChatsScreen() {
       >
         <UsageHeaderChip />
       </Header>
+      {isSearchShown && (
+        <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
+      )}
       <StatusBanners className="mx-4 mb-2" />
       <BudgetNotice className="mx-4 mb-2" />
       <NewPhoneNotice className="mx-4 mb-2" />
-      <ChatList />
+      <ChatList conversations={conversations} error={error} query={query.trim()} />
     </Screen>
   );
 }

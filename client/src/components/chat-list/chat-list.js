@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ChatMenu } from './chat-menu';
 import { ChatRow } from './chat-row';
+import { SearchResults } from './search-results';
 import { TEXT_MESSAGE_BYTES } from '../../constants/data-costs';
-import { listConversations } from '../../db/conversations';
-import { useLiveQuery } from '../../hooks/use-live-query';
 import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { DataChip } from '../ui/data-chip';
@@ -15,8 +16,6 @@ import { EmptyState } from '../ui/empty-state';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../ui/floating-button';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
-
-const TABLES = ['conversations', 'messages', 'contacts'];
 
 const openNewChat = () => router.navigate('/new-chat');
 
@@ -41,22 +40,37 @@ function EmptyChatList() {
   );
 }
 
-export function ChatList() {
+function AllChats({ conversations, onOpenMenu }) {
   const { t } = useTranslation();
-  const { data: conversations, error } = useLiveQuery(listConversations, TABLES);
-  if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!conversations) return <Spinner className="flex-1" />;
-  if (conversations.length === 0) return <EmptyChatList />;
   return (
-    <View className="flex-1">
+    <>
       <FlashList
         data={conversations}
         keyExtractor={(conversation) => conversation.id}
-        renderItem={({ item }) => <ChatRow conversation={item} />}
+        renderItem={({ item }) => <ChatRow conversation={item} onOpenMenu={onOpenMenu} />}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={FLOATING_BUTTON_CLEARANCE}
       />
       <FloatingButton icon={SquarePen} label={t('newChat.title')} onPress={openNewChat} />
+    </>
+  );
+}
+
+/** Lists `conversations`, or the search results unless `query` is empty. */
+export function ChatList({ conversations, error, query }) {
+  const [menuConversationId, setMenuConversationId] = useState(null);
+  if (error) return <ErrorBanner error={error} className="m-4" />;
+  if (!conversations) return <Spinner className="flex-1" />;
+  if (conversations.length === 0 && query === '') return <EmptyChatList />;
+  const listProps = { conversations, onOpenMenu: setMenuConversationId };
+  return (
+    <View className="flex-1">
+      {query === '' ? <AllChats {...listProps} /> : <SearchResults {...listProps} query={query} />}
+      {menuConversationId && (
+        <ChatMenu conversationId={menuConversationId} onClose={() => setMenuConversationId(null)} />
+      )}
     </View>
   );
 }

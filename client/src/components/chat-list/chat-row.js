@@ -1,18 +1,28 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { router } from 'expo-router';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock-4';
+import Pin from 'lucide-react-native/icons/pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getConversationName } from '../../contacts/names';
+import { ChatPreview } from './chat-preview';
+import { RowLayout } from './row-layout';
 import { useFormat } from '../../hooks/use-format';
-import { ConversationAvatar } from '../chat/conversation-avatar';
-import { describeMessage } from '../chat/describe-message';
+import { useIsMuted } from '../../hooks/use-is-muted';
 import { StatusIcon } from '../chat/status-icon';
-import { getSenderPrefix } from '../groups/sender-prefix';
+import { Icon } from '../ui/icon';
 import { Tag } from '../ui/tag';
 import { Text } from '../ui/text';
-import { Touchable } from '../ui/touchable';
+
+function StateIcon({ icon, label, size }) {
+  return (
+    <View role="img" aria-label={label}>
+      <Icon as={icon} color="text-muted" size={size} />
+    </View>
+  );
+}
 
 function PendingTag({ count }) {
   const { t } = useTranslation();
@@ -22,53 +32,57 @@ function PendingTag({ count }) {
   );
 }
 
-function UnreadBadge({ count }) {
+function UnreadBadge({ count, isMuted }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const fill = isMuted ? 'bg-surface-variant' : 'bg-primary';
   return (
     <View
       role="img"
       aria-label={t('chats.unread', { count })}
-      className="min-h-[22px] min-w-[22px] items-center justify-center rounded-full bg-primary px-1.5"
+      className={`min-h-[22px] min-w-[22px] items-center justify-center rounded-full px-1.5 ${fill}`}
     >
-      <Text variant="caption" weight="700" color="on-primary">
+      <Text variant="caption" weight="700" color={isMuted ? 'text-muted' : 'on-primary'}>
         {formatNumber(count)}
       </Text>
     </View>
   );
 }
 
-export function ChatRow({ conversation }) {
+export function ChatRow({ conversation, onOpenMenu }) {
   const { t } = useTranslation();
   const { formatTimeOrDay } = useFormat();
-  const { id, lastMessage, unreadCount, pendingCount } = conversation;
+  const isMuted = useIsMuted(conversation);
+  const { id, lastMessage, unreadCount, pendingCount, pinnedAt } = conversation;
+
+  function openMenu() {
+    impactAsync(ImpactFeedbackStyle.Medium);
+    onOpenMenu(id);
+  }
+
   return (
-    <Touchable
-      className="min-h-[72px] flex-row items-center gap-3 px-4 py-2"
-      onPress={() => router.navigate(`/chats/${id}`)}
-    >
-      <ConversationAvatar conversation={conversation} size={52} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1">
-          <View className="flex-1 flex-row items-center gap-1">
-            <Text weight="600" numberOfLines={1} className="shrink">
-              {getConversationName(conversation)}
+    <RowLayout
+      conversation={conversation}
+      nameAccessory={isMuted && <StateIcon icon={BellOff} label={t('chats.muted')} size={15} />}
+      meta={
+        lastMessage && (
+          <>
+            {lastMessage.status && pendingCount === 0 && <StatusIcon status={lastMessage.status} />}
+            <Text variant="caption" color={unreadCount > 0 && !isMuted ? 'primary' : 'text-muted'}>
+              {formatTimeOrDay(lastMessage.sentAt)}
             </Text>
-          </View>
-          {lastMessage.status && pendingCount === 0 && <StatusIcon status={lastMessage.status} />}
-          <Text variant="caption" color={unreadCount > 0 ? 'primary' : 'text-muted'}>
-            {formatTimeOrDay(lastMessage.sentAt)}
-          </Text>
-        </View>
-        <View className="flex-row items-center gap-2">
-          <Text variant="preview" color="text-muted" numberOfLines={1} className="flex-1">
-            {getSenderPrefix(t, conversation)}
-            {describeMessage(t, lastMessage, conversation).replace(/\s+/g, ' ')}
-          </Text>
-          {pendingCount > 0 && <PendingTag count={pendingCount} />}
-          {unreadCount > 0 && <UnreadBadge count={unreadCount} />}
-        </View>
-      </View>
-    </Touchable>
+          </>
+        )
+      }
+      onPress={() => router.navigate(`/chats/${id}`)}
+      onLongPress={openMenu}
+      accessibilityActions={[{ name: 'longpress', label: t('chats.options') }]}
+      onAccessibilityAction={openMenu}
+    >
+      <ChatPreview conversation={conversation} />
+      {pinnedAt !== null && <StateIcon icon={Pin} label={t('chats.pinned')} size={16} />}
+      {pendingCount > 0 && <PendingTag count={pendingCount} />}
+      {unreadCount > 0 && <UnreadBadge count={unreadCount} isMuted={isMuted} />}
+    </RowLayout>
   );
 }
