@@ -7,15 +7,12 @@ import { formatCoordinates } from './position-format';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAdapters } from '../../hooks/use-runtime';
 import { Button } from '../ui/button';
-import { DataChip } from '../ui/data-chip';
+import { DataLabel } from '../ui/data-chip';
 import { ModalScreen } from '../ui/modal-screen';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { ThemedModal } from '../ui/themed-modal';
 import { Touchable } from '../ui/touchable';
-
-/** An unmeasured estimate: the system loads the tiles, outside the app's counters. */
-const MAP_VIEW_BYTES = 200_000;
 
 function useMapsApp(position) {
   const { t } = useTranslation();
@@ -60,7 +57,8 @@ export function MapLink({ position, title, color = 'primary' }) {
         <Text variant="small" weight="600" color={color} className="shrink">
           {label}
         </Text>
-        <DataChip kind="download" isEstimate byteCount={MAP_VIEW_BYTES} />
+        {/* The system loads the tiles, so the app cannot measure them. */}
+        <DataLabel kind="download" label={t('location.usesData')} />
       </Touchable>
       {isMapOpen && (
         <MapModal position={position} title={title} onClose={() => setIsMapOpen(false)} />

@@ -10,17 +10,22 @@ import { useFormat } from '../../hooks/use-format';
 
 const ICONS = { download: ArrowDown, upload: ArrowUp, total: ArrowDownUp, saver: Feather };
 
-/** The one form in which the app shows a data cost. `formatLabel` can put the size in a phrase. */
-export function DataChip({ kind, byteCount, isEstimate = false, isLarge = false, formatLabel }) {
-  const { formatBytes } = useFormat();
-  const size = `${isEstimate ? '≈' : ''}${formatBytes(byteCount)}`;
+/** The one form in which the app shows a data cost. Use DataChip where the size is known. */
+export function DataLabel({ kind, label, isLarge = false }) {
   const shape = isLarge ? 'min-h-[30px] rounded-[15px] px-2.5' : 'min-h-[22px] rounded-[11px] px-2';
   return (
     <View className={`flex-row items-center gap-1 rounded-bl-[3px] bg-data-container ${shape}`}>
       <Icon as={ICONS[kind]} color="on-data-container" size={isLarge ? 15 : 12} strokeWidth={2.5} />
       <Text variant={isLarge ? 'small' : 'caption'} weight="600" color="on-data-container">
-        {formatLabel ? formatLabel(size) : size}
+        {label}
       </Text>
     </View>
   );
+}
+
+/** `formatLabel` can put the size in a phrase. */
+export function DataChip({ byteCount, isEstimate = false, formatLabel, ...props }) {
+  const { formatBytes } = useFormat();
+  const size = `${isEstimate ? '≈' : ''}${formatBytes(byteCount)}`;
+  return <DataLabel label={formatLabel ? formatLabel(size) : size} {...props} />;
 }
