@@ -1,6 +1,5 @@
 import { getContactName } from './names';
 import { normalizeSearchText } from '../utils/search-text';
-import { normalizeDigits } from '../utils/text';
 
 export function sortContactsByName(contacts) {
   const { compare } = new Intl.Collator();
@@ -10,15 +9,12 @@ export function sortContactsByName(contacts) {
 }
 
 /** Returns the `contacts` whose name or number contains `query`, however the number is spaced. */
-export function filterContacts(contacts, query) {
+export function filterContacts(contacts, query, getName = getContactName) {
   const text = normalizeSearchText(query.trim());
   if (text === '') return contacts;
-  const digits = normalizeDigits(text)
-    .replace(/[\s()+.-]/g, '')
-    .replace(/^0+(?=\d)/, '');
+  const digits = text.replace(/[\s()+.-]/g, '').replace(/^0+(?=\d)/, '');
   return contacts.filter(
     (contact) =>
-      normalizeSearchText(getContactName(contact)).includes(text) ||
-      contact.phoneE164.includes(digits),
+      normalizeSearchText(getName(contact)).includes(text) || contact.phoneE164?.includes(digits),
   );
 }

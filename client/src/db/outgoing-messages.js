@@ -8,9 +8,12 @@ export async function hasOutgoingMessage(db, conversationId) {
   return row !== null;
 }
 
-export async function countUndeliveredMessages(db) {
+/** Counts in one conversation, or in all. */
+export async function countUndeliveredMessages(db, conversationId = null) {
   const { messageCount } = await db.getFirst(
-    "SELECT COUNT(*) AS messageCount FROM messages WHERE status IN ('queued', 'sent')",
+    `SELECT COUNT(*) AS messageCount FROM messages
+     WHERE status IN ('queued', 'sent') AND conversationId = COALESCE(?, conversationId)`,
+    [conversationId],
   );
   return messageCount;
 }

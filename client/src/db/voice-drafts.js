@@ -1,5 +1,9 @@
-export function insertVoiceDraft(db, { id, conversationId, mime, durationMs, waveform, bytes }) {
-  return db.run(
+import { insertContactConversation } from './conversations';
+
+export async function insertVoiceDraft(db, draft) {
+  const { id, conversationId, mime, durationMs, waveform, bytes } = draft;
+  await insertContactConversation(db, conversationId);
+  await db.run(
     `INSERT INTO voiceDrafts (id, conversationId, mime, durationMs, waveform, bytes)
      VALUES (?, ?, ?, ?, ?, ?)`,
     [id, conversationId, mime, durationMs, waveform, bytes],

@@ -14,7 +14,9 @@ export function createFormatters(language, t) {
   const locale = deviceLocale?.languageTag ?? language;
   const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
   const createDateFormat = (options) => new Intl.DateTimeFormat(locale, options);
-  const timeFormat = createDateFormat({ hour: 'numeric', minute: '2-digit', hourCycle });
+  const timeOptions = { hour: 'numeric', minute: '2-digit', hourCycle };
+  const timeFormat = createDateFormat(timeOptions);
+  const dateTimeFormat = createDateFormat({ day: 'numeric', month: 'short', ...timeOptions });
   const weekdayFormat = createDateFormat({ weekday: 'long' });
   const dateFormat = createDateFormat({ day: 'numeric', month: 'short' });
   const yearDateFormat = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
@@ -30,6 +32,8 @@ export function createFormatters(language, t) {
   const formatTime = (time) => timeFormat.format(limitToNow(time));
 
   const formatDate = (time) => dateFormat.format(time);
+
+  const formatDateTime = (time) => dateTimeFormat.format(time);
 
   const formatMonth = (time) => monthFormat.format(time);
 
@@ -73,6 +77,7 @@ export function createFormatters(language, t) {
   return {
     formatBytes,
     formatDate,
+    formatDateTime,
     formatDay,
     formatDuration,
     formatError,

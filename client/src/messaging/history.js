@@ -1,5 +1,6 @@
 import { generateMessageId } from './message-id';
 import { moveConversationToTop } from '../db/conversations';
+import { saveSearchText } from '../db/message-search';
 import { getSortKeyFloor, insertMessage } from '../db/messages';
 
 /**
@@ -14,6 +15,7 @@ export async function appendMessage(tx, message, now) {
   const sortKey = Math.max(arrivalSortKey - Math.max(0, now - sentAt), floor);
   const storedMessage = { ...message, id: message.id ?? generateMessageId().id, sentAt, sortKey };
   await insertMessage(tx, storedMessage);
+  await saveSearchText(tx, storedMessage);
   return storedMessage;
 }
 

@@ -6,8 +6,9 @@ import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAccountContext } from '../../hooks/use-runtime';
 import { leaveGroup } from '../../messaging/groups/actions';
 import { listAdminIds } from '../../messaging/groups/group-state';
+import { DeleteChatRow } from '../chat-info/delete-chat';
 import { ErrorBanner } from '../ui/banner';
-import { Card, MenuRow } from '../ui/card';
+import { MenuRow, RowCard } from '../ui/card';
 import { navigateBack } from '../ui/header';
 import { ConfirmSheet } from '../ui/sheet';
 
@@ -21,13 +22,16 @@ export function LeaveGroupCard({ conversation, members }) {
     navigateBack();
   });
   return (
-    <Card className="m-4">
-      <MenuRow
-        isDestructive
-        icon={LogOut}
-        label={t('label')}
-        onPress={() => setIsConfirming(true)}
-      />
+    <>
+      <RowCard className="m-4">
+        <MenuRow
+          isDestructive
+          icon={LogOut}
+          label={t('label')}
+          onPress={() => setIsConfirming(true)}
+        />
+        <DeleteChatRow conversation={conversation} />
+      </RowCard>
       {isConfirming && (
         <ConfirmSheet
           title={t('title', { title: conversation.title })}
@@ -42,6 +46,6 @@ export function LeaveGroupCard({ conversation, members }) {
           <ErrorBanner error={submitLeave.error} />
         </ConfirmSheet>
       )}
-    </Card>
+    </>
   );
 }

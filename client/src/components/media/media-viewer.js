@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,11 +9,10 @@ import { Picture } from './picture';
 import { ThumbnailStrip } from './thumbnail-strip';
 import { ViewerHeader } from './viewer-header';
 import { ViewerPager } from './viewer-pager';
-import { listSharedMedia } from '../../db/attachments';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { usePictureUri } from '../../hooks/use-attachment';
-import { useLiveQuery } from '../../hooks/use-live-query';
 import { useAdapters } from '../../hooks/use-runtime';
+import { PICTURE_KINDS, useSharedMedia } from '../../hooks/use-shared-media';
 import { isOutgoing } from '../chat/bubble';
 import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -23,9 +22,6 @@ import { Header } from '../ui/header';
 import { PermissionDenied } from '../ui/permission-denied';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
-
-const PICTURE_KINDS = ['image', 'video'];
-const MEDIA_TABLES = ['attachments', 'messages'];
 
 function Thumbnail({ message }) {
   return <Picture uri={usePictureUri(message.kind, message.localPath)} />;
@@ -119,11 +115,7 @@ function Gallery({ messages, selectedIndex, onSelect }) {
 export function MediaViewer({ conversationId, initialMessageId }) {
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState(initialMessageId);
-  const query = useCallback(
-    (db) => listSharedMedia(db, conversationId, PICTURE_KINDS),
-    [conversationId],
-  );
-  const { data: messages, error } = useLiveQuery(query, MEDIA_TABLES);
+  const { data: messages, error } = useSharedMedia(conversationId, PICTURE_KINDS);
   const selectedIndex = messages?.findIndex(({ id }) => id === selectedId);
   if (selectedIndex >= 0) {
     return <Gallery messages={messages} selectedIndex={selectedIndex} onSelect={setSelectedId} />;

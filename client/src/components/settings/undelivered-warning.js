@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock-4';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countUndeliveredMessages } from '../../db/outgoing-messages';
@@ -8,9 +9,10 @@ import { Banner } from '../ui/banner';
 const MESSAGE_TABLES = ['messages'];
 
 /** Counts the messages whose only copy is on this phone, and renders nothing without any. */
-export function UndeliveredWarning() {
+export function UndeliveredWarning({ conversationId }) {
   const { t } = useTranslation();
-  const { data: count } = useLiveQuery(countUndeliveredMessages, MESSAGE_TABLES);
+  const query = useCallback((db) => countUndeliveredMessages(db, conversationId), [conversationId]);
+  const { data: count } = useLiveQuery(query, MESSAGE_TABLES);
   if (!count) return null;
   return <Banner tone="warning" icon={Clock} message={t('settings.undelivered', { count })} />;
 }

@@ -84,18 +84,21 @@ export async function renameGroup(context, groupId, title) {
   await changeGroup(context, groupId, { title: parseTitle(title) });
 }
 
+/** Leaves within `tx`. Does nothing unless `groupId` names a group that this user is in. */
+export async function recordOwnDeparture(context, tx, groupId) {
+  const { userId } = context.identity;
+  const group = await getGroup(tx, groupId);
+  const ownMember = findMember(group, userId);
+  if (!ownMember) return;
+  await saveGroupDeparture(tx, { ...ownMember, groupId });
+  await deletePendingChangesOfGroup(tx, groupId);
+  await announceDeparture(context, tx, group.state, listMemberIds(group, userId));
+  await appendNotice(context, tx, groupId, { type: 'youLeft' });
+}
+
 /** Leaves at once, also offline. The other members learn of it once this phone is connected. */
 export function leaveGroup(context, groupId) {
-  const { userId } = context.identity;
-  return context.database.runInTransaction(async (tx) => {
-    const group = await getGroup(tx, groupId);
-    const ownMember = findMember(group, userId);
-    if (!ownMember) return;
-    await saveGroupDeparture(tx, { ...ownMember, groupId });
-    await deletePendingChangesOfGroup(tx, groupId);
-    await announceDeparture(context, tx, group.state, listMemberIds(group, userId));
-    await appendNotice(context, tx, groupId, { type: 'youLeft' });
-  });
+  return context.database.runInTransaction((tx) => recordOwnDeparture(context, tx, groupId));
 }
 
 /** Leaves every group, and resolves once the revisions that this needs are committed. */

@@ -1,12 +1,14 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { ScrollView } from 'react-native';
 
+import { DeleteChatRow } from '../../../../src/components/chat-info/delete-chat';
 import {
   FormerMemberNotice,
   isFormerMember,
 } from '../../../../src/components/groups/former-member-notice';
 import { GroupInfo } from '../../../../src/components/groups/group-info';
 import { GroupSummary } from '../../../../src/components/groups/group-summary';
+import { Card } from '../../../../src/components/ui/card';
 import { Header } from '../../../../src/components/ui/header';
 import { Screen } from '../../../../src/components/ui/screen';
 import { useConversation } from '../../../../src/hooks/use-conversation';
@@ -23,6 +25,9 @@ export default function GroupInfoScreen() {
         <ScrollView contentContainerClassName="gap-3 px-4">
           <GroupSummary conversation={conversation} />
           <FormerMemberNotice />
+          <Card>
+            <DeleteChatRow conversation={conversation} />
+          </Card>
         </ScrollView>
       ) : (
         <GroupInfo conversation={conversation} />
