@@ -1,7 +1,8 @@
-// The fields of a message item: [wireId, body, kind code, details, attachment].
-// A text has only the first two. For other kinds, `body` is an optional caption.
+// The fields of a message item: [wireId, body, kind code, details, attachment, quote, isForwarded].
+// A plain text has only the first two. For other kinds, `body` is an optional caption.
 import { WIRE_ID_LENGTH } from './constants';
 import { assertField } from './item-codec';
+import { decodeMessageReference, encodeMessageReference } from './message-reference';
 import { MESSAGE_TEXT_LIMIT } from '../constants/limits';
 import { decodeAttachment, encodeAttachment } from '../media/attachment-codec';
 import { LOCATION_MESSAGE_KIND } from '../media/location';
@@ -18,23 +19,24 @@ const MESSAGE_KINDS = {
   location: LOCATION_MESSAGE_KIND,
 };
 
+const CONTENT_FIELD_COUNT = 5;
+
 export function isWireId(value) {
   return value instanceof Uint8Array && value.length === WIRE_ID_LENGTH;
 }
 
-function isMessageText(value) {
+export function isMessageText(value) {
   return typeof value === 'string' && isWithinLimit(value, MESSAGE_TEXT_LIMIT);
 }
 
-export function encodeMessageFields({ wireId, body = null, kind, details, attachment, sentAt }) {
-  if (kind === 'text') return [wireId, body];
+function encodeContent({ wireId, body = null, kind, details, attachment, sentAt }) {
+  if (kind === 'text') return [wireId, body, null, null, null];
   const { code, encodeDetails, hasAttachment } = MESSAGE_KINDS[kind];
   const attachmentFields = hasAttachment ? encodeAttachment(attachment, sentAt) : null;
   return [wireId, body, code, encodeDetails(details), attachmentFields];
 }
 
-/** Returns `{ wireId, kind, body, details?, attachment? }`, or throws a MalformedItemError. */
-export function decodeMessageFields([wireId, body, code = null, detailFields, attachmentFields]) {
+function decodeContent([wireId, body, code = null, detailFields, attachmentFields]) {
   assertField(isWireId(wireId), 'wireId');
   if (code === null) {
     assertField(isMessageText(body), 'body');
@@ -50,4 +52,26 @@ export function decodeMessageFields([wireId, body, code = null, detailFields, at
   const attachment = decodeAttachment(attachmentFields);
   const { sizeBytes } = attachment;
   return { wireId, kind, body, details: { ...details, sizeBytes }, attachment };
+}
+
+/** The trailing null fields are not sent. */
+export function encodeMessageFields(message) {
+  const { quotedSenderId: senderId, quotedWireId: wireId, isForwarded } = message;
+  const quote = wireId ? encodeMessageReference({ senderId, wireId }) : null;
+  return [...encodeContent(message), quote, isForwarded ? true : null];
+}
+
+/**
+ * Returns `{ wireId, kind, body, details?, attachment?, quotedSenderId?, quotedWireId?,
+ * isForwarded }`, or throws a MalformedItemError.
+ */
+export function decodeMessageFields(fields) {
+  const [quote = null, isForwarded] = fields.slice(CONTENT_FIELD_COUNT);
+  const reference = quote === null ? null : decodeMessageReference(quote);
+  return {
+    ...decodeContent(fields),
+    quotedSenderId: reference?.senderId,
+    quotedWireId: reference?.wireId,
+    isForwarded: isForwarded === true,
+  };
 }

@@ -9,6 +9,7 @@ import { getAttachment, updateAttachment } from '../db/attachments';
 import { acceptContact } from '../db/contacts';
 import { listMessageDeliveries, saveQueuedDelivery } from '../db/deliveries';
 import { getMessage, setMessageStatus } from '../db/messages';
+import { deleteReplyDraft, getReplyTarget } from '../db/reply-drafts';
 import { isWithinLimit } from '../utils/text';
 
 /** Returns `text` as it is stored and sent. SQLite's drivers truncate a string at U+0000. */
@@ -16,17 +17,38 @@ export function normalizeMessageText(text) {
   return text.toWellFormed().replaceAll('\0', '').trim();
 }
 
-/** Stores `{ conversationId, kind, body?, details? }` as a queued message, without sending it. */
-export async function saveOutgoingMessage({ identity, clock }, tx, content) {
+/** Returns the normalized `text`, or throws a RangeError if that is empty or too long. */
+export function parseMessageBody(text) {
+  const body = normalizeMessageText(text);
+  if (body === '' || !isWithinLimit(body, MESSAGE_TEXT_LIMIT)) {
+    throw new RangeError(`text must have 1 to ${MESSAGE_TEXT_LIMIT.maxLength} characters`);
+  }
+  return body;
+}
+
+/** Deletes the conversation's reply draft, and returns the message fields that quote its target. */
+async function consumeReplyDraft(tx, conversationId) {
+  const target = await getReplyTarget(tx, conversationId);
+  if (!target) return {};
+  await deleteReplyDraft(tx, target.id);
+  return { quotedSenderId: target.senderId, quotedWireId: target.wireId };
+}
+
+/**
+ * Stores `{ conversationId, kind, body?, details?, isForwarded? }` as a queued message, without
+ * sending it, and emits 'messageQueued'. Unless it is forwarded, it completes the reply draft.
+ */
+export async function saveOutgoingMessage({ identity, clock, events }, tx, content) {
   // Writing in a direct conversation accepts its peer. A group's id matches no contact.
   await acceptContact(tx, content.conversationId);
-  const message = {
-    ...generateMessageId(),
-    ...content,
-    senderId: identity.userId,
-    status: 'queued',
-  };
-  return appendMessage(tx, message, clock.now());
+  const quote = content.isForwarded ? {} : await consumeReplyDraft(tx, content.conversationId);
+  const message = await appendMessage(
+    tx,
+    { ...generateMessageId(), ...content, ...quote, senderId: identity.userId, status: 'queued' },
+    clock.now(),
+  );
+  tx.afterCommit(() => events.emit('messageQueued', message));
+  return message;
 }
 
 /** Queues one copy of the stored `message` for each peer of `audience`. */
@@ -61,11 +83,7 @@ export function sendMessage(context, conversationId, content) {
 }
 
 export async function sendText(context, conversationId, text) {
-  const body = normalizeMessageText(text);
-  if (body === '' || !isWithinLimit(body, MESSAGE_TEXT_LIMIT)) {
-    throw new RangeError(`text must have 1 to ${MESSAGE_TEXT_LIMIT.maxLength} characters`);
-  }
-  return sendMessage(context, conversationId, { kind: 'text', body });
+  return sendMessage(context, conversationId, { kind: 'text', body: parseMessageBody(text) });
 }
 
 /** The upload sends whatever the server lacks, and then queues the copies for `recipientIds`. */
