@@ -31,19 +31,14 @@ const UNDOWNLOADED_STATES = ['none', 'downloading', 'cancelled', 'failed'];
 export function PreviewLine({ prefix, prefixColor, kind, accessory, children }) {
   const icon = KIND_ICONS[kind];
   return (
-    <View className="flex-1 flex-row items-center">
+    <View className="flex-1 flex-row items-center gap-[5px]">
       {prefix ? (
         <Text variant="preview" color={prefixColor} numberOfLines={1} className="max-w-[50%]">
-          {prefix}
+          {prefix.trim()}
         </Text>
       ) : null}
       {icon && <Icon as={icon} color={kind === 'voice' ? 'primary' : 'text-muted'} size={16} />}
-      <Text
-        variant="preview"
-        color="text-muted"
-        numberOfLines={1}
-        className={`me-1.5 shrink ${icon ? 'ms-1.5' : 'ms-0'}`}
-      >
+      <Text variant="preview" color="text-muted" numberOfLines={1} className="shrink">
         {children}
       </Text>
       {accessory}
