@@ -1,15 +1,16 @@
-function parseMessageRow(row) {
+export function parseMessageRow(row) {
   return { ...row, details: JSON.parse(row.details) };
 }
 
 export function insertMessage(db, message) {
   const { id, conversationId, senderId, kind, sentAt, sortKey } = message;
   const { wireId = null, body = null, details = null, isUnread = false, status = null } = message;
+  const { quotedSenderId = null, quotedWireId = null, isForwarded = false } = message;
   const detailsJson = details === null ? null : JSON.stringify(details);
   return db.run(
-    `INSERT INTO messages
-       (id, conversationId, senderId, wireId, kind, body, details, sentAt, sortKey, isUnread, status)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO messages (id, conversationId, senderId, wireId, kind, body, details, sentAt,
+       sortKey, isUnread, status, quotedSenderId, quotedWireId, isForwarded)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       id,
       conversationId,
@@ -22,6 +23,9 @@ export function insertMessage(db, message) {
       sortKey,
       isUnread,
       status,
+      quotedSenderId,
+      quotedWireId,
+      isForwarded,
     ],
   );
 }

@@ -1,11 +1,21 @@
 export function insertOutboxItem(db, item) {
   const { peerId, sequence, kind, content, conversationId, messageId = null } = item;
-  const { createdAt, queuedAt = createdAt } = item;
+  const { targetMessageId = null, createdAt, queuedAt = createdAt } = item;
   return db.run(
-    `INSERT INTO outbox
-       (peerId, sequence, kind, content, conversationId, messageId, createdAt, queuedAt)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-    [peerId, sequence, kind, content, conversationId, messageId, createdAt, queuedAt],
+    `INSERT INTO outbox (peerId, sequence, kind, content, conversationId, messageId,
+       targetMessageId, createdAt, queuedAt)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      peerId,
+      sequence,
+      kind,
+      content,
+      conversationId,
+      messageId,
+      targetMessageId,
+      createdAt,
+      queuedAt,
+    ],
   );
 }
 
@@ -56,6 +66,13 @@ export function deleteOutboxItems(db, peerId, maxSequence = Number.MAX_SAFE_INTE
 
 export function deleteOutboxMessage(db, peerId, messageId) {
   return db.run('DELETE FROM outbox WHERE messageId = ? AND peerId = ?', [messageId, peerId]);
+}
+
+export function deleteOutboxItemsByTarget(db, { targetMessageId, kind }) {
+  return db.run('DELETE FROM outbox WHERE targetMessageId = ? AND kind = ?', [
+    targetMessageId,
+    kind,
+  ]);
 }
 
 export function deleteOutboxItemsOfKind(db, { peerId, conversationId, kind }) {

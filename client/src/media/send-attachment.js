@@ -26,7 +26,7 @@ async function storeFile(files, localPath, { bytes, uri }) {
 /**
  * Stores a copy of a file, and commits and returns its queued message. The upload continues in
  * the background, also across restarts.
- * @param content `{ kind, details, mime, caption? }`, with the file as `uri` or as `bytes`.
+ * @param content `{ kind, details, mime, caption?, isForwarded? }`, with `uri` or `bytes`.
  */
 export async function sendAttachment(context, conversationId, content) {
   const { files } = context.adapters;
@@ -48,6 +48,7 @@ export async function sendAttachment(context, conversationId, content) {
         kind: content.kind,
         body: body || null,
         details: { ...content.details, sizeBytes },
+        isForwarded: content.isForwarded,
       });
       await insertAttachment(tx, {
         messageId: id,
@@ -75,6 +76,7 @@ export async function forwardAttachment(context, message, conversationId) {
     kind: message.kind,
     details: message.details,
     caption: message.body,
+    isForwarded: true,
     mime: attachment.mime,
     uri: await context.adapters.files.getUri(attachment.localPath),
   });

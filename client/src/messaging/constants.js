@@ -9,9 +9,13 @@ export const ItemKind = {
   GROUP_STATE_REQUEST: 4,
   GROUP_VERSION: 5,
   GROUP_LEAVE: 6,
+  REACTION: 7,
   MISSED_CALL: 8,
+  EDIT: 9,
+  DELETE: 10,
 };
 
+export const USER_ID_LENGTH = 6;
 export const WIRE_ID_LENGTH = 6;
 
 export const MAX_SESSION_AGE_MS = 30 * DAY_MS;

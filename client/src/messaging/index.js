@@ -1,3 +1,6 @@
+import { applyDeleteItem } from './actions/deletions';
+import { applyEditItem } from './actions/edits';
+import { applyReactionItem } from './actions/reactions';
 import { ItemKind } from './constants';
 import { attachGroups } from './groups';
 import { HandshakeQueue } from './handshake-queue';
@@ -17,6 +20,9 @@ export function attachMessaging(context) {
   context.inbox = new Inbox(context);
   context.inbox.registerItemHandler(ItemKind.MESSAGE, applyMessageItem);
   context.inbox.registerItemHandler(ItemKind.READ, applyReadItem);
+  context.inbox.registerItemHandler(ItemKind.REACTION, applyReactionItem);
+  context.inbox.registerItemHandler(ItemKind.EDIT, applyEditItem);
+  context.inbox.registerItemHandler(ItemKind.DELETE, applyDeleteItem);
   attachGroups(context);
   context.events.on('stop', () => context.outbox.cancelTimers());
 }

@@ -1,4 +1,6 @@
-import { MalformedItemError } from './item-codec';
+import { encode } from '@msgpack/msgpack';
+
+import { encodeItemContent, MalformedItemError } from './item-codec';
 import { decodeMessageFields, encodeMessageFields } from './message-codec';
 
 const wireId = new Uint8Array(6);
@@ -12,7 +14,8 @@ const ATTACHMENT_FIELDS = [
 ];
 
 test('a text has only its id and body', () => {
-  expect(encodeMessageFields({ wireId, kind: 'text', body: 'Hi' })).toEqual([wireId, 'Hi']);
+  const fields = encodeMessageFields({ wireId, kind: 'text', body: 'Hi', isForwarded: 0 });
+  expect(encodeItemContent(null, fields)).toEqual(encode([null, wireId, 'Hi']));
 });
 
 test('a peer’s file name is sanitised on arrival', () => {

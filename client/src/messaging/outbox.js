@@ -34,7 +34,7 @@ export class Outbox {
 
   /**
    * Appends `item` to the stream of `peerId` and returns its sequence.
-   * @param item `{ kind, conversationId, scope?, fields, messageId?, createdAt? }`
+   * @param item `{ kind, conversationId, scope?, fields, messageId?, targetMessageId?, createdAt? }`
    */
   async enqueueItem(tx, peerId, { scope = null, fields, ...item }) {
     const sequence = await allocateSequence(tx, peerId);

@@ -17,6 +17,7 @@ const FOOTER_TONES = {
 };
 
 function getTitle(t, message, conversation) {
+  if (message.isForwarded) return t('location.title');
   if (isOutgoing(message)) return t('location.own');
   // In a group, the bubble shows the sender's name already.
   if (conversation.type === 'group') return t('location.title');

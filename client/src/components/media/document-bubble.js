@@ -10,6 +10,7 @@ import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAttachment } from '../../hooks/use-attachment';
 import { useAdapters } from '../../hooks/use-runtime';
 import { getFileExtension } from '../../utils/file-name';
+import { BodyText } from '../chat/body-text';
 import { Bubble, getBubbleAppearance } from '../chat/bubble';
 import { MessageMeta } from '../chat/message-meta';
 import { STATUS_TONES } from '../chat/status-icon';
@@ -91,9 +92,11 @@ export function DocumentBubble({ message, isContinuation }) {
         summary
       )}
       {message.body ? (
-        <Text color={getBubbleAppearance(message).textColor} className="mt-2">
-          {message.body}
-        </Text>
+        <BodyText
+          text={message.body}
+          color={getBubbleAppearance(message).textColor}
+          className="mt-2"
+        />
       ) : null}
     </Bubble>
   );

@@ -2,6 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BodyText } from '../chat/body-text';
 import { Bubble, getBubbleAppearance, isOutgoing } from '../chat/bubble';
 import { MessageMeta } from '../chat/message-meta';
 import { STATUS_TONES } from '../chat/status-icon';
@@ -30,7 +31,7 @@ export function UnavailableBubble({ message, isContinuation }) {
           </View>
         </View>
       </View>
-      {message.body ? <Text color={textColor}>{message.body}</Text> : null}
+      {message.body ? <BodyText text={message.body} color={textColor} /> : null}
     </Bubble>
   );
 }

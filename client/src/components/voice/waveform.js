@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { SECOND_MS } from '../../constants/time';
 import { useFormat } from '../../hooks/use-format';
@@ -8,6 +9,8 @@ import { listBarHeights } from '../../media/voice/waveform';
 
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 24;
+// Shorter than the distance that starts a swipe to reply, so a drag on the waveform seeks.
+const DRAG_ACTIVATION_DISTANCE = 5;
 const SEEK_STEP_FRACTION = 0.1;
 const SEEK_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -39,23 +42,27 @@ export function SeekableWaveform({ waveform, durationMs, playback, tone, classNa
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const [width, setWidth] = useState(1);
-  const [drag, setDrag] = useState(null);
+  const [dragFraction, setDragFraction] = useState(null);
   const { positionMs, isDisabled } = playback;
   const progress = clampFraction(positionMs / durationMs);
 
-  function getFraction({ originX, pageX }) {
-    const fraction = clampFraction((pageX - originX) / width);
+  function getFraction({ x }) {
+    const fraction = clampFraction(x / width);
     return I18nManager.isRTL ? 1 - fraction : fraction;
   }
 
-  function startDrag({ nativeEvent: { pageX, locationX } }) {
-    setDrag({ originX: pageX - locationX, pageX });
+  function seekToTouch(event, isSuccessful) {
+    if (isSuccessful) playback.seekTo(getFraction(event) * durationMs);
   }
 
-  function finishDrag() {
-    if (drag) playback.seekTo(getFraction(drag) * durationMs);
-    setDrag(null);
-  }
+  const tap = Gesture.Tap().enabled(!isDisabled).runOnJS(true).onEnd(seekToTouch);
+  const drag = Gesture.Pan()
+    .enabled(!isDisabled)
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+    .onUpdate((event) => setDragFraction(getFraction(event)))
+    .onEnd(seekToTouch)
+    .onFinalize(() => setDragFraction(null));
 
   function seekByStep({ nativeEvent: { actionName } }) {
     const step = actionName === 'increment' ? SEEK_STEP_FRACTION : -SEEK_STEP_FRACTION;
@@ -63,31 +70,26 @@ export function SeekableWaveform({ waveform, durationMs, playback, tone, classNa
   }
 
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={t('voice.position')}
-      aria-disabled={isDisabled}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(progress * 100)}
-      aria-valuetext={t('voice.positionValue', {
-        position: formatDuration(positionMs / SECOND_MS),
-        duration: formatDuration(Math.max(1, durationMs / SECOND_MS)),
-      })}
-      accessibilityActions={SEEK_ACTIONS}
-      className={className}
-      onAccessibilityAction={seekByStep}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => !isDisabled}
-      onResponderGrant={startDrag}
-      onResponderMove={({ nativeEvent: { pageX } }) =>
-        setDrag((current) => current && { ...current, pageX })
-      }
-      onResponderRelease={finishDrag}
-      onResponderTerminate={() => setDrag(null)}
-    >
-      <Waveform waveform={waveform} progress={drag ? getFraction(drag) : progress} tone={tone} />
-    </View>
+    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('voice.position')}
+        aria-disabled={isDisabled}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(progress * 100)}
+        aria-valuetext={t('voice.positionValue', {
+          position: formatDuration(positionMs / SECOND_MS),
+          duration: formatDuration(Math.max(1, durationMs / SECOND_MS)),
+        })}
+        accessibilityActions={SEEK_ACTIONS}
+        className={className}
+        onAccessibilityAction={seekByStep}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
+        <Waveform waveform={waveform} progress={dragFraction ?? progress} tone={tone} />
+      </View>
+    </GestureDetector>
   );
 }

@@ -23,6 +23,7 @@ export function attachVoiceNotes(context) {
     if (isForeground) tasks.run(() => context.voiceRecorder.recheckPermission());
     else interruptVoiceNotes(context);
   });
+  events.on('messageErased', (messageId) => context.voicePlayer.unloadNote(messageId));
   // A refused token stops the context but erases nothing, so the recording is kept then too.
   events.on('stop', () => interruptVoiceNotes(context));
 }

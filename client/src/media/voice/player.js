@@ -40,6 +40,13 @@ export class VoicePlayer extends AudioController {
     return this.runExclusive(() => this.#stopPlayback());
   }
 
+  /** Stops the note `noteId` and drops its audio from memory, if it is the selected one. */
+  unloadNote(noteId) {
+    return this.runExclusive(async () => {
+      if (noteId === this.state.noteId) await this.#selectNote({ id: null });
+    });
+  }
+
   cycleRate() {
     const nextIndex = (PLAYBACK_RATES.indexOf(this.state.rate) + 1) % PLAYBACK_RATES.length;
     this.updateState({ rate: PLAYBACK_RATES[nextIndex] });

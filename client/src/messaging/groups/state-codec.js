@@ -9,9 +9,8 @@ import { base64, base64url } from '@scure/base';
 
 import { GROUP_ID_LENGTH, MAX_GROUP_MEMBERS, MAX_GROUP_VERSION, SALT_LENGTH } from './constants';
 import { isGroupTitle, listAdminIds, listMemberIds } from './group-state';
+import { USER_ID_LENGTH } from '../constants';
 import { assertField } from '../item-codec';
-
-const USER_ID_LENGTH = 6;
 
 function isBytes(value, length) {
   return value instanceof Uint8Array && value.length === length;
