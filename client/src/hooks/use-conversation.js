@@ -1,17 +1,18 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useLiveQuery } from './use-live-query';
 import { useAccountContext } from './use-runtime';
 import { getContact } from '../db/contacts';
 import { getConversation } from '../db/conversations';
-import { attachGroupSenders, GROUP_TABLES } from '../db/groups';
-import { listLatestMessages } from '../db/messages';
+import { GROUP_TABLES } from '../db/groups';
+import { getUnreadSummary } from '../db/message-ranges';
+import { getMessage } from '../db/messages';
 import { updateVisibility } from '../messaging/read-positions';
 
-const PAGE_SIZE = 50;
 const CONVERSATION_TABLES = ['conversations', 'contacts', ...GROUP_TABLES];
-const MESSAGE_TABLES = ['messages', 'contacts'];
+const MESSAGE_TABLES = ['messages'];
+const NO_TABLES = [];
 
 /** Returns the conversation, undefined while it loads, or null if there is none. */
 export function useConversation(conversationId) {
@@ -28,32 +29,31 @@ export function useConversation(conversationId) {
   return useLiveQuery(query, CONVERSATION_TABLES).data;
 }
 
-export function useMessageHistory(conversationId) {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useCallback(
-    async (db) => attachGroupSenders(db, await listLatestMessages(db, conversationId, limit)),
-    [conversationId, limit],
-  );
-  const { data: messages, error } = useLiveQuery(query, MESSAGE_TABLES);
-
-  function loadOlderMessages() {
-    if (messages?.length === limit) setLimit(limit + PAGE_SIZE);
-  }
-
-  return { messages, error, loadOlderMessages };
+/** Returns the message, undefined while it loads, or null if it is unknown or deleted. */
+export function useMessage(messageId = null) {
+  const query = useCallback((db) => getMessage(db, messageId), [messageId]);
+  const message = useLiveQuery(query, MESSAGE_TABLES).data;
+  return message?.kind === 'deleted' ? null : message;
 }
 
-/** Marks the conversation as on screen while its route has the focus. */
-export function useConversationVisibility(conversationId) {
+/** Returns `{ data, error }` from getUnreadSummary as of the mount. Reading does not change it. */
+export function useUnreadSummary(conversationId) {
+  const query = useCallback((db) => getUnreadSummary(db, conversationId), [conversationId]);
+  return useLiveQuery(query, NO_TABLES);
+}
+
+/** Marks the conversation as on screen while it `isLoaded` and its route has the focus. */
+export function useConversationVisibility(conversationId, isLoaded) {
   const context = useAccountContext();
   useFocusEffect(
     useCallback(() => {
+      if (!isLoaded) return undefined;
       updateVisibility(context, { openConversationId: conversationId });
       context.tasks.run(() => context.directory.refreshStaleProfile(conversationId));
       return () => {
         if (context.visibility.openConversationId !== conversationId) return;
         updateVisibility(context, { openConversationId: null });
       };
-    }, [context, conversationId]),
+    }, [context, conversationId, isLoaded]),
   );
 }

@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 
-import { SenderName } from '../groups/message-sender';
-
-const PICTURE_KINDS = ['image', 'video'];
+import { BubbleHeader, isReplyOrForward } from './bubble-header';
 
 const APPEARANCES = {
   incoming: { fill: 'bg-bubble-incoming', textColor: 'text', tone: 'surface' },
@@ -21,21 +19,27 @@ export function getBubbleAppearance(message) {
   return isOutgoing(message) ? APPEARANCES.outgoing : APPEARANCES.incoming;
 }
 
-export function Bubble({ message, isContinuation, className = 'px-3 py-2', children }) {
+/** A fixed `widthClassName` also limits the header. `className` styles only `children`. */
+export function Bubble({
+  message,
+  isContinuation,
+  widthClassName = '',
+  className = 'px-3 py-2',
+  children,
+}) {
   const corners = isOutgoing(message)
     ? `rounded-ee-tail ${isContinuation ? 'rounded-se-tail' : ''}`
     : `rounded-es-tail ${isContinuation ? 'rounded-ss-tail' : ''}`;
-  const { fill } = getBubbleAppearance(message);
-  const frame = `max-w-[80%] shrink rounded-card ${corners} ${fill}`;
-  if (!message.sender || isContinuation) {
+  const { fill, tone } = getBubbleAppearance(message);
+  const frame = `max-w-[80%] shrink rounded-card ${widthClassName} ${corners} ${fill}`;
+  const sender = isContinuation ? null : message.sender;
+  if (!sender && !isReplyOrForward(message)) {
     return <View className={`${frame} ${className}`}>{children}</View>;
   }
-  // A picture reaches the bubble's edges. Other content brings its own top padding.
-  const nameSpacing = PICTURE_KINDS.includes(message.kind) ? 'mb-1' : '-mb-1.5';
   return (
     <View className={`overflow-hidden ${frame}`}>
-      <SenderName sender={message.sender} className={`px-3 pt-2 ${nameSpacing}`} />
-      <View className={`max-w-full ${className}`}>{children}</View>
+      <BubbleHeader message={message} sender={sender} tone={tone} />
+      <View className={className}>{children}</View>
     </View>
   );
 }

@@ -1,54 +1,33 @@
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import StickerIcon from 'lucide-react-native/icons/sticker';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import { isOutgoing } from './bubble';
+import { MessageField, TargetBar, TooLongBanner } from './composer-parts';
+import { getAuthorName } from './quote';
 import { SendButton } from './send-button';
-import { MESSAGE_TEXT_LIMIT } from '../../constants/limits';
 import { useComposerText } from '../../hooks/use-composer-text';
-import { useFormat } from '../../hooks/use-format';
+import { useReplyDraft } from '../../hooks/use-reply-draft';
 import { useRecorderState, useVoiceDraft } from '../../hooks/use-voice-notes';
 import { SendCostChip } from '../groups/send-cost-chip';
 import { AttachButton } from '../media/attach-button';
 import { StickerTray } from '../stickers/sticker-tray';
-import { Banner } from '../ui/banner';
 import { IconButton } from '../ui/icon-button';
-import { Input } from '../ui/input';
 import { RecordButton } from '../voice/record-button';
 import { RecorderNotices } from '../voice/recorder-notices';
 import { HeldRecordingBar, LockedRecordingBar } from '../voice/recording-bars';
 import { VoiceDraftBar } from '../voice/voice-draft-bar';
 
-function MessageField({ text, isTrayOpen, onChangeText, onOpenTray, onCloseTray }) {
+function ReplyBar({ target, onCancel }) {
   const { t } = useTranslation();
-  const inputRef = useRef(null);
+  const title = isOutgoing(target)
+    ? t('quote.replyingToYourself')
+    : t('quote.replyingTo', { name: getAuthorName(t, target) });
   return (
-    <View className="flex-1 flex-row items-end rounded-[22px] bg-surface-variant">
-      <Input
-        ref={inputRef}
-        multiline
-        aria-label={t('conversation.message')}
-        placeholder={t('conversation.message')}
-        value={text}
-        onChangeText={onChangeText}
-        onFocus={onCloseTray}
-        className="max-h-[132px] min-h-11 flex-1 py-[11px] ps-4 leading-[22px]"
-      />
-      <IconButton
-        icon={isTrayOpen ? KeyboardIcon : StickerIcon}
-        label={t(isTrayOpen ? 'stickers.showKeyboard' : 'stickers.open')}
-        color="text-muted"
-        onPress={isTrayOpen ? () => inputRef.current.focus() : onOpenTray}
-      />
-    </View>
+    <TargetBar title={title} message={target} cancelLabel={t('quote.cancel')} onCancel={onCancel} />
   );
-}
-
-function TooLongBanner() {
-  const { t } = useTranslation();
-  const maxLength = useFormat().formatNumber(MESSAGE_TEXT_LIMIT.maxLength);
-  return <Banner tone="error" message={t('conversation.tooLong', { maxLength })} />;
 }
 
 export function Composer({ conversation }) {
@@ -56,11 +35,18 @@ export function Composer({ conversation }) {
   const { text, setText, body, isTooLong, submitText } = useComposerText(conversation.id);
   const recorderStatus = useRecorderState((state) => state.status);
   const voiceDraft = useVoiceDraft(conversation.id);
+  const { replyTarget, cancelReply } = useReplyDraft(conversation.id);
+  const inputRef = useRef(null);
   const [isTrayOpen, setIsTrayOpen] = useState(false);
   const closeTray = useCallback(() => setIsTrayOpen(false), []);
   const hasText = body !== '';
   const isDraftShown = recorderStatus === 'idle' && Boolean(voiceDraft);
   const isFieldShown = recorderStatus !== 'locked' && !isDraftShown;
+
+  const replyTargetId = replyTarget?.id;
+  useEffect(() => {
+    if (replyTargetId) inputRef.current?.focus();
+  }, [replyTargetId]);
 
   function openTray() {
     Keyboard.dismiss();
@@ -73,6 +59,7 @@ export function Composer({ conversation }) {
         <RecorderNotices />
         {isTooLong && <TooLongBanner />}
         {hasText && <SendCostChip conversation={conversation} text={body} />}
+        {replyTarget && <ReplyBar target={replyTarget} onCancel={cancelReply} />}
         {recorderStatus === 'locked' && <LockedRecordingBar />}
         {isDraftShown && <VoiceDraftBar draft={voiceDraft} />}
         {isFieldShown && (
@@ -80,13 +67,14 @@ export function Composer({ conversation }) {
             <View className="-mx-1">
               <AttachButton conversation={conversation} />
             </View>
-            <MessageField
-              text={text}
-              isTrayOpen={isTrayOpen}
-              onChangeText={setText}
-              onOpenTray={openTray}
-              onCloseTray={closeTray}
-            />
+            <MessageField ref={inputRef} value={text} onChangeText={setText} onFocus={closeTray}>
+              <IconButton
+                icon={isTrayOpen ? KeyboardIcon : StickerIcon}
+                label={t(isTrayOpen ? 'stickers.showKeyboard' : 'stickers.open')}
+                color="text-muted"
+                onPress={isTrayOpen ? () => inputRef.current.focus() : openTray}
+              />
+            </MessageField>
             {recorderStatus === 'held' && <HeldRecordingBar />}
             {hasText && recorderStatus === 'idle' ? (
               <SendButton

@@ -3,7 +3,7 @@ import { describeNotice } from '../groups/describe-notice';
 import { describeAttachment } from '../media/describe-attachment';
 import { describeSticker } from '../stickers/describe-sticker';
 
-/** Returns `message` as plain text, for previews and system messages. */
+/** Returns `message` as plain text. Only a system message needs its `conversation`. */
 export function describeMessage(t, message, conversation) {
   switch (message.kind) {
     case 'system':
@@ -21,6 +21,8 @@ export function describeMessage(t, message, conversation) {
     case 'video':
     case 'document':
       return describeAttachment(t, message);
+    case 'deleted':
+      return t(message.status ? 'conversation.deletedByYou' : 'conversation.deleted');
     case 'unsupported':
       return t('conversation.unsupported');
     default:

@@ -1,45 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isOutgoing } from './bubble';
-import { MessageRow } from './message-row';
-import { buildMessageRows } from './message-rows';
-import { useMessageHistory } from '../../hooks/use-conversation';
-import { useAccountContext } from '../../hooks/use-runtime';
+import { MessageScroller } from './message-scroller';
+import { useMessageHistory } from '../../hooks/use-message-history';
+import { useMessageNavigation } from '../../hooks/use-message-navigation';
+import { MessageActionProvider } from '../message-actions/action-provider';
 import { ErrorBanner } from '../ui/banner';
 import { EmptyState } from '../ui/empty-state';
 import { Spinner } from '../ui/spinner';
 
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-const CONTENT_STYLE = { paddingBottom: 10 };
-
-export function MessageList({ conversation }) {
+/** Opens at `targetId` with a highlight, else at the first unread message, else at the latest. */
+export function MessageList({ conversation, unreadSummary, targetId = null, onEdit }) {
   const { t } = useTranslation();
-  const { clock } = useAccountContext();
-  const listRef = useRef(null);
-  const { messages, error, loadOlderMessages } = useMessageHistory(conversation.id);
-  const rows = useMemo(
-    () => messages && buildMessageRows(messages, clock.now()),
-    [messages, clock],
-  );
-
-  const lastMessage = messages?.at(-1);
-  const lastOutgoingId = lastMessage && isOutgoing(lastMessage) ? lastMessage.id : null;
-  const scrolledMessageId = useRef(null);
-  // A message that is sent from another screen is scrolled to on the return.
-  useFocusEffect(
-    useCallback(() => {
-      if (!lastOutgoingId || lastOutgoingId === scrolledMessageId.current) return;
-      scrolledMessageId.current = lastOutgoingId;
-      listRef.current?.scrollToEnd({ animated: false });
-    }, [lastOutgoingId]),
-  );
+  const history = useMessageHistory(conversation.id, targetId ?? unreadSummary.firstUnreadId);
+  const navigation = useMessageNavigation(conversation.id, history, targetId);
+  const { page, error } = history;
 
   if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!rows) return <Spinner className="flex-1" />;
-  if (rows.length === 0) {
+  if (!page) return <Spinner className="flex-1" />;
+  if (page.messages.length === 0) {
     return (
       <EmptyState
         sticker="hello"
@@ -49,17 +27,18 @@ export function MessageList({ conversation }) {
     );
   }
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      keyExtractor={(row) => row.message.id}
-      getItemType={(row) => row.message.kind}
-      renderItem={({ item }) => <MessageRow row={item} conversation={conversation} />}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={loadOlderMessages}
-      onStartReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={CONTENT_STYLE}
-    />
+    <MessageActionProvider
+      conversation={conversation}
+      messages={page.messages}
+      onEdit={onEdit}
+      onShowMessage={navigation.scrollToMessage}
+    >
+      <MessageScroller
+        conversation={conversation}
+        unreadSummary={unreadSummary}
+        history={history}
+        navigation={navigation}
+      />
+    </MessageActionProvider>
   );
 }

@@ -11,6 +11,11 @@ export function MessageMeta({ message, tone }) {
   const { formatTime } = useFormat();
   return (
     <View className="flex-row items-center gap-1">
+      {message.isEdited ? (
+        <Text variant="caption" color={STATUS_TONES[tone].color}>
+          {t('conversation.edited')}
+        </Text>
+      ) : null}
       {message.status === 'failed' ? (
         <Text aria-hidden variant="caption" weight="600" color="error">
           {t('conversation.status.failed')}

@@ -1,27 +1,47 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isOutgoing } from './bubble';
 import { DeliveryNote } from './delivery-note';
-import { MessageBubble } from './message-bubble';
+import { isFrameless, MessageBubble } from './message-bubble';
 import { RetryButton } from './retry-button';
 import { SystemMessage } from './system-message';
 import { useFormat } from '../../hooks/use-format';
 import { isFormerMember } from '../groups/former-member-notice';
 import { SenderAvatar, SenderName } from '../groups/message-sender';
+import { ActionTriggers } from '../message-actions/action-triggers';
+import { ReactionPill } from '../message-actions/reaction-pill';
 import { Tag } from '../ui/tag';
 
-/** A Bubble shows the sender's name itself. */
-function hasBubble(message) {
-  return message.kind !== 'sticker';
+function UnreadDivider({ count }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 pb-3 pt-1">
+      <View className="h-px flex-1 bg-primary opacity-40" />
+      <Tag tone="primary" label={t('chats.unread', { count })} />
+      <View className="h-px flex-1 bg-primary opacity-40" />
+    </View>
+  );
 }
 
-function UserMessage({ row, conversation }) {
+function getReactionAlignment(message) {
+  if (isOutgoing(message)) return 'me-2.5 self-end';
+  return message.sender ? 'ms-[46px] self-start' : 'ms-2.5 self-start';
+}
+
+function UserMessage({ row, conversation, isHighlighted }) {
   const { message, isContinuation, isContinued, isLatestUndelivered } = row;
   const { sender } = message;
   const hasFailed = message.status === 'failed';
   return (
     <View testID="message">
-      {sender && !hasBubble(message) && <SenderName sender={sender} className="mb-1 ms-12" />}
+      {isHighlighted && (
+        <View
+          testID="highlight"
+          className="absolute -inset-x-3 -inset-y-0.5 bg-primary opacity-25"
+        />
+      )}
+      {sender && isFrameless(message) && <SenderName sender={sender} className="mb-1 ms-12" />}
       <View className={`flex-row ${isOutgoing(message) ? 'justify-end' : 'justify-start'}`}>
         {sender && <SenderAvatar sender={sender} isShown={!isContinued} />}
         {hasFailed && !isFormerMember(conversation) && (
@@ -33,6 +53,9 @@ function UserMessage({ row, conversation }) {
           isContinuation={isContinuation}
         />
       </View>
+      {message.reactions?.length > 0 && (
+        <ReactionPill message={message} className={getReactionAlignment(message)} />
+      )}
       {(hasFailed || isLatestUndelivered) && (
         <DeliveryNote message={message} conversation={conversation} />
       )}
@@ -41,9 +64,9 @@ function UserMessage({ row, conversation }) {
 }
 
 /** Renders one `row` of buildMessageRows. */
-export function MessageRow({ row, conversation }) {
+export function MessageRow({ row, conversation, isHighlighted }) {
   const { formatDay } = useFormat();
-  const { message, startsDay, isContinuation } = row;
+  const { message, startsDay, unreadCount, isContinuation } = row;
   return (
     <View className={`px-3 ${isContinuation ? 'pt-0.5' : 'pt-2'}`}>
       {startsDay && (
@@ -51,10 +74,13 @@ export function MessageRow({ row, conversation }) {
           <Tag tone="surface" label={formatDay(message.sentAt)} />
         </View>
       )}
+      {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
       {message.kind === 'system' ? (
         <SystemMessage message={message} conversation={conversation} />
       ) : (
-        <UserMessage row={row} conversation={conversation} />
+        <ActionTriggers message={message} conversation={conversation}>
+          <UserMessage row={row} conversation={conversation} isHighlighted={isHighlighted} />
+        </ActionTriggers>
       )}
     </View>
   );

@@ -2,10 +2,10 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 
 import { IconButton } from '../ui/icon-button';
 
-export function SendButton({ label, disabled = false, onPress }) {
+export function SendButton({ icon = ArrowUp, label, disabled = false, onPress }) {
   return (
     <IconButton
-      icon={ArrowUp}
+      icon={icon}
       label={label}
       disabled={disabled}
       color={disabled ? 'text-muted' : 'on-primary'}

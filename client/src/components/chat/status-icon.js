@@ -23,6 +23,7 @@ export const STATUS_TONES = {
 export function StatusIcon({ status, tone = 'surface' }) {
   const { t } = useTranslation();
   const { color, capsule, onCapsule } = STATUS_TONES[tone];
+  if (status === 'deleted') return null;
   return (
     <View accessible role="img" aria-label={t(`conversation.status.${status}`)}>
       {status === 'read' ? (

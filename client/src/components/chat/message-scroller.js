@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { EntryMotion } from './entry-motion';
+import { MessageRow } from './message-row';
+import { buildMessageRows } from './message-rows';
+import { ScrollToLatestButton } from './scroll-to-latest-button';
+import { useNewMessageIds, useUnseenCount } from '../../hooks/use-new-messages';
+import { useAccountContext } from '../../hooks/use-runtime';
+
+// Within this fraction of its height from the end, the list follows new messages.
+const END_THRESHOLD = 0.2;
+const ANCHORING = { startRenderingFromBottom: true };
+const AUTOSCROLL_ANCHORING = { ...ANCHORING, autoscrollToBottomThreshold: END_THRESHOLD };
+const CONTENT_STYLE = { paddingBottom: 10 };
+
+function isNearEnd(list) {
+  const { height } = list.getWindowSize();
+  const visibleEnd = list.getAbsoluteLastScrollOffset() + height;
+  return list.getChildContainerDimensions().height - visibleEnd <= END_THRESHOLD * height;
+}
+
+/** Renders the loaded page of `history`. `navigation` is its result of useMessageNavigation. */
+export function MessageScroller({ conversation, unreadSummary, history, navigation }) {
+  const { clock } = useAccountContext();
+  const { key, anchorId, messages, hasNewerMessages } = history.page;
+  const { listRef, highlightedId, scrollToLatest } = navigation;
+  const { unseenCount, markSeen } = useUnseenCount(conversation.id, unreadSummary.readPosition);
+  const newMessageIds = useNewMessageIds(conversation.id);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const rows = useMemo(
+    () => buildMessageRows(messages, clock.now(), unreadSummary),
+    [messages, clock, unreadSummary],
+  );
+  const anchorIndex = messages.findIndex(({ id }) => id === anchorId);
+
+  const renderRow = useCallback(
+    ({ item: row }) => (
+      <EntryMotion messageId={row.message.id} newMessageIds={newMessageIds}>
+        <MessageRow
+          row={row}
+          conversation={conversation}
+          isHighlighted={row.message.id === highlightedId}
+        />
+      </EntryMotion>
+    ),
+    [conversation, highlightedId, newMessageIds],
+  );
+
+  function recordScrollPosition() {
+    const list = listRef.current;
+    if (!list) return;
+    setIsAtEnd(isNearEnd(list));
+    const lastVisibleMessage = messages[list.computeVisibleIndices().endIndex];
+    if (lastVisibleMessage) markSeen(lastVisibleMessage);
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        key={key}
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.message.id}
+        getItemType={(row) => row.message.kind}
+        renderItem={renderRow}
+        initialScrollIndex={anchorIndex === -1 ? undefined : anchorIndex}
+        maintainVisibleContentPosition={hasNewerMessages ? ANCHORING : AUTOSCROLL_ANCHORING}
+        onLoad={recordScrollPosition}
+        onScroll={recordScrollPosition}
+        onStartReached={history.loadOlderMessages}
+        onStartReachedThreshold={1}
+        onEndReached={history.loadNewerMessages}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_STYLE}
+      />
+      {(hasNewerMessages || !isAtEnd) && (
+        <ScrollToLatestButton unseenCount={unseenCount} onPress={scrollToLatest} />
+      )}
+    </View>
+  );
+}
