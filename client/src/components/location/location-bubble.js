@@ -38,7 +38,7 @@ export function LocationBubble({ message, conversation }) {
     distanceM !== null && t('location.away', { distance: formatDistance(distanceM) }),
   ].filter(Boolean);
   return (
-    <Bubble message={message} className="w-[272px] px-2.5 pt-2.5">
+    <Bubble message={message} widthClassName="w-[272px]" className="px-2.5 pt-2.5">
       <View className="flex-row items-center gap-3 pb-2.5">
         <PositionArtwork size={60} className="rounded-xl" />
         <View className="flex-1 items-start gap-0.5">

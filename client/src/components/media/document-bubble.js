@@ -83,7 +83,12 @@ export function DocumentBubble({ message, isContinuation }) {
   const transfer = useAttachment(message);
   const summary = <DocumentSummary message={message} transfer={transfer} />;
   return (
-    <Bubble message={message} isContinuation={isContinuation} className="w-72 p-2.5">
+    <Bubble
+      message={message}
+      isContinuation={isContinuation}
+      widthClassName="w-72"
+      className="p-2.5"
+    >
       {transfer.state === 'ready' ? (
         <OpenDocumentButton attachment={transfer.attachment} fileName={message.details.fileName}>
           {summary}

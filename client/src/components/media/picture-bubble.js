@@ -110,7 +110,12 @@ export function PictureBubble({ message, isContinuation }) {
   }
   const isStored = attachment?.downloadState === 'done';
   return (
-    <Bubble message={message} isContinuation={isContinuation} className="w-64 overflow-hidden">
+    <Bubble
+      message={message}
+      isContinuation={isContinuation}
+      widthClassName="w-64"
+      className="overflow-hidden"
+    >
       <View className="bg-surface-variant">
         <View className="absolute inset-0">
           {isStored && <StoredPicture message={message} localPath={attachment.localPath} />}

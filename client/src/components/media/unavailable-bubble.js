@@ -14,7 +14,12 @@ export function UnavailableBubble({ message, isContinuation }) {
   const { t } = useTranslation();
   const { textColor, tone } = getBubbleAppearance(message);
   return (
-    <Bubble message={message} isContinuation={isContinuation} className="w-64 gap-2 p-2.5">
+    <Bubble
+      message={message}
+      isContinuation={isContinuation}
+      widthClassName="w-64"
+      className="gap-2 p-2.5"
+    >
       <View className="flex-row items-center gap-3">
         <View className="h-11 w-11 items-center justify-center rounded-xl bg-surface-variant">
           <Icon as={ImageOff} color="text-muted" />

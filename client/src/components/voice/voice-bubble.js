@@ -21,7 +21,7 @@ export function VoiceBubble({ message }) {
   const { tone } = getBubbleAppearance(message);
   const hasTransferAction = !['loading', 'ready', 'expired'].includes(transfer.state);
   return (
-    <Bubble message={message} className="w-[272px] gap-1.5 px-2.5 py-2">
+    <Bubble message={message} widthClassName="w-[272px]" className="gap-1.5 px-2.5 py-2">
       <View className="flex-row items-center gap-3">
         {hasTransferAction ? (
           <TransferButton transfer={transfer} />
