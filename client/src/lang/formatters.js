@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 
 import { StorageError } from '../db/database';
 import { countCalendarDays } from '../utils/dates';
@@ -8,10 +8,8 @@ const MB = 1000 * KB;
 const DAYS_PER_WEEK = 7;
 const MINOR_UNIT_DIGITS = 2;
 
-/** Returns the formatters for `language`, in the phone's regional variant if it has one. */
-export function createFormatters(language, t) {
-  const deviceLocale = getLocales().find((candidate) => candidate.languageCode === language);
-  const locale = deviceLocale?.languageTag ?? language;
+/** Returns the formatters for the BCP 47 tag `locale`. */
+export function createFormatters(locale, t) {
   const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
   const createDateFormat = (options) => new Intl.DateTimeFormat(locale, options);
   const timeOptions = { hour: 'numeric', minute: '2-digit', hourCycle };
@@ -22,6 +20,7 @@ export function createFormatters(language, t) {
   const yearDateFormat = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const monthFormat = createDateFormat({ month: 'long' });
   const integerFormat = new Intl.NumberFormat(locale);
+  const twoDigitFormat = new Intl.NumberFormat(locale, { minimumIntegerDigits: 2 });
   const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 
   // After the phone's clock is set back, stored times lie in the future.
@@ -51,8 +50,8 @@ export function createFormatters(language, t) {
   }
 
   function formatDuration(totalSeconds) {
-    const seconds = String(Math.floor(totalSeconds % 60)).padStart(2, '0');
-    return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+    const seconds = twoDigitFormat.format(Math.floor(totalSeconds % 60));
+    return `${formatNumber(Math.floor(totalSeconds / 60))}:${seconds}`;
   }
 
   function formatBytes(byteCount) {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SIGN_IN_CODE_LENGTH } from '../../constants/limits';
 import { normalizeDigits } from '../../utils/text';
 import { Input } from '../ui/input';
-import { Text } from '../ui/text';
+import { LEFT_TO_RIGHT_STYLE, Text } from '../ui/text';
 import { getFieldClassName } from '../ui/text-field';
 
 // iOS sends no touches to a view that is fully transparent.
@@ -21,7 +21,7 @@ export function CodeInput({ code, isInvalid, onChangeCode }) {
 
   return (
     <View>
-      <View aria-hidden className="flex-row gap-2" style={{ direction: 'ltr' }}>
+      <View aria-hidden className="flex-row gap-2" style={LEFT_TO_RIGHT_STYLE}>
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
           <View
             key={index}

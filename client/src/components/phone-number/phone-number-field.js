@@ -37,6 +37,7 @@ export function PhoneNumberField({ input, error, ...props }) {
       </Touchable>
       <TextField
         isLabelHidden
+        isLeftToRight
         label={t('phoneNumber.label')}
         placeholder={t('phoneNumber.label')}
         inputMode="tel"

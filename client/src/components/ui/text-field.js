@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Input } from './input';
-import { Text } from './text';
+import { LEFT_TO_RIGHT_STYLE, Text } from './text';
+
+const LEFT_ALIGNED_STYLE = { textAlign: 'left', writingDirection: 'ltr' };
 
 export function getFieldClassName({ isInvalid, isFocused }) {
   if (isInvalid) return 'border-2 border-error bg-surface';
@@ -10,8 +12,20 @@ export function getFieldClassName({ isInvalid, isFocused }) {
   return 'border-2 border-surface-variant bg-surface-variant';
 }
 
-/** A labelled input. `error` replaces `hint` below it; `leading` and `trailing` sit inside it. */
-export function TextField({ label, isLabelHidden, hint, error, leading, trailing, ...props }) {
+/**
+ * A labelled input. `error` replaces `hint` below it; `leading` and `trailing` sit inside it.
+ * `isLeftToRight` exempts the frame and its content from a right-to-left layout.
+ */
+export function TextField({
+  label,
+  isLabelHidden,
+  isLeftToRight,
+  hint,
+  error,
+  leading,
+  trailing,
+  ...props
+}) {
   const [isFocused, setIsFocused] = useState(false);
   const frame = getFieldClassName({ isInvalid: Boolean(error), isFocused });
   const note = error || hint;
@@ -22,11 +36,15 @@ export function TextField({ label, isLabelHidden, hint, error, leading, trailing
           {label}
         </Text>
       )}
-      <View className={`flex-row items-center gap-3 rounded-2xl px-3.5 ${frame}`}>
+      <View
+        className={`flex-row items-center gap-3 rounded-2xl px-3.5 ${frame}`}
+        style={isLeftToRight && LEFT_TO_RIGHT_STYLE}
+      >
         {leading}
         <Input
           aria-label={label}
           className="min-h-[52px] min-w-0 flex-1"
+          style={isLeftToRight && LEFT_ALIGNED_STYLE}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...props}
