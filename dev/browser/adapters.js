@@ -8,6 +8,7 @@ import { getDevServerUrl } from '../server-url';
 import { addressBook } from './address-book';
 import { audio } from './audio';
 import { database } from './database';
+import { localization } from './localization';
 import { location } from './location';
 import { maps } from './maps';
 import { fileExport, files, temporaryFiles } from './files';
@@ -46,6 +47,7 @@ export function createAdapters() {
     fileExport,
     files,
     mediaCodec,
+    localization,
     location,
     maps,
     network,

@@ -4,6 +4,12 @@ body * {
   scrollbar-width: none;
 }
 
+/* A phone mirrors left alignment with the layout. */
+.text-left:not(.text-center) {
+  text-align: -webkit-match-parent;
+  text-align: match-parent;
+}
+
 input,
 textarea {
   outline: none;

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -72,7 +72,11 @@ export default function VerifyCodeScreen() {
           </Text>
           <View className="-me-4 flex-row items-center justify-between">
             <Text color="text-muted" className="shrink">
-              {t('verifyCode.sentTo')} <Text weight="600">{formatPhoneNumber(phoneE164)}</Text>
+              <Trans
+                i18nKey="verifyCode.sentToNumber"
+                values={{ number: formatPhoneNumber(phoneE164) }}
+                components={{ bold: <Text weight="600" /> }}
+              />
             </Text>
             <Button
               isCompact

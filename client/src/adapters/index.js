@@ -11,6 +11,7 @@ import { fileCrypto } from './file-crypto';
 import { fileExport } from './file-export';
 import { files, temporaryFiles } from './files';
 import { mediaCodec } from './media-codec';
+import { localization } from './localization';
 import { location } from './location';
 import { maps } from './maps';
 import { network } from './network';
@@ -38,6 +39,7 @@ export function createNativeAdapters(apiUrl) {
     files,
     mediaCodec,
     foregroundService,
+    localization,
     location,
     maps,
     network,

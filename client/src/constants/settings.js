@@ -17,4 +17,8 @@ export const DEFAULT_SETTINGS = {
   stayConnected: true,
   // 'system', 'light' or 'dark'.
   appearance: 'system',
+  // 'system' or a key of LANGUAGE_NAMES.
+  language: 'system',
+  // 'ltr' or 'rtl' while the language needs a reload.
+  pendingLayoutDirection: null,
 };

@@ -7,6 +7,7 @@ import { accountSlice, dataErased } from './account-slice';
 import { profileSlice } from './profile-slice';
 import { settingsSlice } from './settings-slice';
 import { statusSlice } from './status-slice';
+import { DEFAULT_SETTINGS } from '../constants/settings';
 
 // AsyncStorage is not encrypted: no secret and no message belongs in a persisted slice.
 const PERSIST_CONFIG = {
@@ -21,7 +22,10 @@ const PERSIST_CONFIG = {
 const reduceSlices = combineSlices(accountSlice, profileSlice, settingsSlice, statusSlice);
 
 function reduceRoot(state, action) {
-  return reduceSlices(dataErased.match(action) ? undefined : state, action);
+  if (!dataErased.match(action)) return reduceSlices(state, action);
+  // A sign-in can cause an erasure, and a change of language could then reload the app under it.
+  const settings = { ...DEFAULT_SETTINGS, language: state.settings.language };
+  return reduceSlices({ settings }, action);
 }
 
 export async function createPersistedStore() {
@@ -30,6 +34,7 @@ export async function createPersistedStore() {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
   });
-  await new Promise((resolve) => persistStore(store, null, resolve));
-  return store;
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => resolve({ store, persistor }));
+  });
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { NotificationsRow } from '../../../src/components/notifications/notifications-row';
 import { AppearanceRow } from '../../../src/components/settings/appearance-row';
 import { DataSection } from '../../../src/components/settings/data-section';
+import { LanguageRow } from '../../../src/components/settings/language-row';
 import { PrivacySection } from '../../../src/components/settings/privacy-section';
 import { ProfileCard } from '../../../src/components/settings/profile-card';
 import { SettingsPage, SettingsSection } from '../../../src/components/settings/settings-page';
@@ -25,6 +26,7 @@ export default function SettingsScreen() {
       <SettingsSection label={t('app')}>
         <NotificationsRow />
         <AppearanceRow />
+        <LanguageRow />
       </SettingsSection>
       <RowCard className="mt-3">
         <SignOutRow />

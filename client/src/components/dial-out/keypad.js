@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../ui/icon';
-import { Text } from '../ui/text';
+import { LEFT_TO_RIGHT_STYLE, Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 const DIGIT_ROWS = ['123', '456', '789'];
@@ -20,9 +20,6 @@ const LETTERS = {
 const MIN_FULL_KEYPAD_SCREEN_HEIGHT = 760;
 const SYMBOL_STYLE = { fontSize: 26, lineHeight: 30 };
 const LETTERS_STYLE = { letterSpacing: 1 };
-
-/** Keypads and phone numbers read from left to right in every language. */
-export const LEFT_TO_RIGHT_STYLE = { direction: 'ltr' };
 
 /** Shows `symbol` or `icon`. `onPress` receives the symbol. */
 export function Key({ symbol, letters, icon, label = symbol, onPress, onLongPress }) {

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LEFT_TO_RIGHT_STYLE } from './keypad';
 import { DIAL_OUT_BYTES_PER_MINUTE } from '../../constants/data-costs';
 import { useFormat } from '../../hooks/use-format';
 import { describeCountry } from '../phone-number/countries';
 import { DataChip } from '../ui/data-chip';
 import { Spinner } from '../ui/spinner';
-import { Text } from '../ui/text';
+import { LEFT_TO_RIGHT_STYLE, Text } from '../ui/text';
 
 const NUMBER_STYLE = { fontSize: 32, lineHeight: 40 };
 

@@ -1,7 +1,7 @@
 function formatNames(t, { names, userCount }) {
   const shownNames = names
     .map((name) => name || t('groups.unknownMember'))
-    .join(t('groups.nameSeparator'));
+    .reduce((list, name) => (list ? t('groups.nameList', { names: list, name }) : name), '');
   const count = userCount - names.length;
   return count > 0 ? t('groups.namesAndMore', { names: shownNames, count }) : shownNames;
 }

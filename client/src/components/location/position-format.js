@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/use-format';
+import { isolateText } from '../../utils/bidi-isolation';
 
 const METERS_PER_KILOMETER = 1000;
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Coordinates keep their decimal points and their order in every language, as maps apps expect. */
 export function formatCoordinates({ latitude, longitude }) {
-  const text = `${latitude.toFixed(4)}, ${longitude.toFixed(4)}`;
-  return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
+  return isolateText(`${latitude.toFixed(4)}, ${longitude.toFixed(4)}`);
 }
 
 export function useDistanceFormatter() {

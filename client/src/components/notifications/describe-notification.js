@@ -14,7 +14,10 @@ export function describeNotification(t, conversation, { showNotificationPreviews
   }
   const name = getConversationName(conversation);
   return {
-    title: count > 1 ? t('notifications.titleWithCount', { name, count }) : name,
+    title: t(count > 1 ? 'notifications.titleWithCount' : 'notifications.chatTitle', {
+      name,
+      count,
+    }),
     body: getSenderPrefix(t, conversation) + text,
   };
 }

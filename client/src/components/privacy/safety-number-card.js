@@ -6,10 +6,8 @@ import { VerificationTag } from './verification-tag';
 import { encodeQrPayload, splitSafetyNumber } from '../../crypto/safety-number';
 import { ContactRow } from '../contacts/contact-row';
 import { Card } from '../ui/card';
-import { Text } from '../ui/text';
+import { LEFT_TO_RIGHT_STYLE, Text } from '../ui/text';
 
-// Both phones must show the groups in the same order, whatever their languages.
-const GRID_STYLE = { direction: 'ltr' };
 const DIGIT_STYLE = { fontVariant: ['tabular-nums'], letterSpacing: 1.5 };
 
 export function SafetyNumberCard({ contact, safetyNumber }) {
@@ -27,7 +25,11 @@ export function SafetyNumberCard({ contact, safetyNumber }) {
           label={t('safetyNumber.qrCode')}
           size={240}
         />
-        <View testID="safety-number" className="w-full flex-row flex-wrap px-2" style={GRID_STYLE}>
+        <View
+          testID="safety-number"
+          className="w-full flex-row flex-wrap px-2"
+          style={LEFT_TO_RIGHT_STYLE}
+        >
           {splitSafetyNumber(safetyNumber).map((digits, index) => (
             <Text
               key={index}

@@ -16,7 +16,7 @@ export function ProfileCard() {
         onPress={() => router.navigate('/settings/profile')}
       >
         <ProfileSummary className="px-4 py-3.5">
-          <Icon as={ChevronRight} isDirectional color="text-muted" size={18} />
+          <Icon as={ChevronRight} color="text-muted" size={18} />
         </ProfileSummary>
       </Touchable>
     </Card>

@@ -66,7 +66,7 @@ export function MenuRow({
           </Text>
         )}
         {children}
-        {hasChevron && <Icon as={ChevronRight} isDirectional color="text-muted" size={18} />}
+        {hasChevron && <Icon as={ChevronRight} color="text-muted" size={18} />}
       </View>
     </Container>
   );

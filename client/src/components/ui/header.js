@@ -14,7 +14,7 @@ export function navigateBack() {
 
 export function BackButton({ onPress = navigateBack }) {
   const { t } = useTranslation();
-  return <IconButton icon={ArrowLeft} isDirectional label={t('common.back')} onPress={onPress} />;
+  return <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onPress} />;
 }
 
 /** A screen's top bar. `children` are its trailing actions. */

@@ -1,16 +1,7 @@
 import { Icon } from './icon';
 import { Touchable } from './touchable';
 
-export function IconButton({
-  icon,
-  label,
-  color,
-  size,
-  isDirectional,
-  className = '',
-  onPress,
-  ...props
-}) {
+export function IconButton({ icon, label, color, size, className = '', onPress, ...props }) {
   return (
     <Touchable
       aria-label={label}
@@ -18,7 +9,7 @@ export function IconButton({
       onPress={() => onPress()}
       {...props}
     >
-      <Icon as={icon} color={color} size={size} isDirectional={isDirectional} />
+      <Icon as={icon} color={color} size={size} />
     </Touchable>
   );
 }

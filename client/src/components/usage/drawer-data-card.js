@@ -45,7 +45,7 @@ export function DrawerDataCard({ onOpenUsage }) {
           <Text variant="small" weight="600" color={CONTENT_COLOR} className="shrink">
             {t('usage.usedInMonth', { month: formatMonth(start) })}
           </Text>
-          <Icon as={ChevronRight} isDirectional color={CONTENT_COLOR} size={18} />
+          <Icon as={ChevronRight} color={CONTENT_COLOR} size={18} />
         </View>
         <View className="flex-row gap-4">
           <Text variant="headline" color={CONTENT_COLOR}>

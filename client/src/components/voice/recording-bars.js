@@ -47,7 +47,7 @@ export function HeldRecordingBar() {
     <View className="absolute inset-0 flex-row items-center justify-between gap-2 bg-surface pe-20 ps-2.5">
       <RecordingMeter />
       <View className="shrink flex-row items-center">
-        <Icon as={ChevronLeft} isDirectional color="text-muted" size={16} />
+        <Icon as={ChevronLeft} color="text-muted" size={16} />
         <Text variant="small" color="text-muted" numberOfLines={1} className="shrink">
           {t('voice.slideToCancel')}
         </Text>
