@@ -27,5 +27,6 @@ export const localization = {
   getLocales,
   layoutDirection,
   saveLayoutDirection: (direction) => window.localStorage.setItem(DIRECTION_STORAGE_KEY, direction),
-  reloadApp: () => window.location.reload(),
+  // A phone restarts at its first screen.
+  reloadApp: () => window.location.replace('/'),
 };

@@ -27,17 +27,3 @@ i18next
     // React Native renders text, not HTML.
     interpolation: { escapeValue: false, alwaysFormat: true },
   });
-
-const PARTS = [
-  require('./parts/media.json'),
-  require('./parts/voice.json'),
-  require('./parts/groups.json'),
-  require('./parts/calls.json'),
-  require('./parts/dial-out.json'),
-  require('./parts/settings.json'),
-  require('./parts/usage.json'),
-  require('./parts/background.json'),
-  require('./parts/actions.json'),
-  require('./parts/chats.json'),
-];
-for (const part of PARTS) i18next.addResourceBundle('en', 'translation', part, true, true);
