@@ -1,3 +1,4 @@
+import { randomBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import EventEmitter from 'eventemitter3';
 
@@ -19,6 +20,7 @@ import { getIdentity, insertIdentity } from '../db/identity';
 
 const TOKEN_RENEWAL_AGE_MS = 30 * DAY_MS;
 const SIGN_OUT_TIMEOUT_MS = 15 * SECOND_MS;
+const IDEMPOTENCY_KEY_BYTES = 18;
 
 /**
  * Owns this phone's identity, token and database, which are created and erased together.
@@ -36,6 +38,7 @@ export class Account extends EventEmitter {
   #database = null;
   #erasure = null;
   #hasRequestedDeletion = false;
+  #pendingSignIn = null;
   #authorization = {};
 
   constructor({ adapters, getSettings }) {
@@ -86,13 +89,14 @@ export class Account extends EventEmitter {
    * Before `context` starts, emits 'signedIn' with `{ displayName, avatarRef, isNewPhone }`.
    */
   async signIn(phoneE164, code) {
-    const isSameNumber = this.identity?.phoneE164 === phoneE164;
-    const keyPair = isSameNumber ? this.identity.keyPair : generateKeyPair();
-    const body = { phoneE164, code, publicIdentityKey: base64.encode(keyPair.publicKey) };
+    const { keyPair, idempotencyKey } = this.#prepareSignIn(phoneE164);
+    const publicIdentityKey = base64.encode(keyPair.publicKey);
+    const body = { phoneE164, code, publicIdentityKey, idempotencyKey };
     const { userId, token, displayName, avatarRef } = await verifyCode(this.#http, body);
     const isNewIdentity = this.identity?.userId !== userId;
     if (isNewIdentity) await this.#replaceIdentity({ userId, phoneE164, keyPair });
     await this.#saveToken(token);
+    this.#pendingSignIn = null;
     const isNewPhone = isNewIdentity && displayName !== null;
     this.emit('signedIn', { displayName, avatarRef, isNewPhone });
     this.#startContext();
@@ -112,6 +116,19 @@ export class Account extends EventEmitter {
     await deleteOwnAccount(this.#http);
     // The relay's refusal of the token can overtake the response.
     if (this.context) await this.#stopAndErase();
+  }
+
+  /** Returns the same keys until sign-in succeeds: only an identical request may reuse a code. */
+  #prepareSignIn(phoneE164) {
+    if (this.#pendingSignIn?.phoneE164 !== phoneE164) {
+      const isSameNumber = this.identity?.phoneE164 === phoneE164;
+      this.#pendingSignIn = {
+        phoneE164,
+        keyPair: isSameNumber ? this.identity.keyPair : generateKeyPair(),
+        idempotencyKey: base64.encode(randomBytes(IDEMPOTENCY_KEY_BYTES)),
+      };
+    }
+    return this.#pendingSignIn;
   }
 
   async #stopAndErase() {

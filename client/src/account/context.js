@@ -39,9 +39,9 @@ export function startContext({ adapters, database, http, identity, getToken, get
   context.directory = new Directory(context);
   attachUsage(context);
   attachMessaging(context);
+  attachCalls(context);
   attachMedia(context);
   attachStrangerMatching(context);
-  attachCalls(context);
   attachCredit(context);
   attachVoiceNotes(context);
   // Last, so that every service is subscribed before the socket opens.

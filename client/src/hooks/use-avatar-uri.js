@@ -5,18 +5,19 @@ import { createWebpDataUri } from '../utils/data-uri';
 
 /** Returns the user's photo as a data URI, or null while there is none to show. */
 export function useAvatarUri(userId, avatarRef) {
-  const { database, directory, tasks } = useAccountContext();
+  const { connection, database, directory, tasks } = useAccountContext();
   const [avatar, setAvatar] = useState(null);
   // A recycled list row still holds the previous user's photo.
   const isLoaded = avatar !== null && avatar.avatarRef === avatarRef;
 
   useEffect(() => {
     if (!avatarRef || isLoaded) return undefined;
-    let isCurrent = true;
+    const controller = new AbortController();
+    const { signal } = controller;
 
     async function loadImage() {
-      const image = await directory.loadAvatar(userId, avatarRef);
-      if (image && isCurrent) setAvatar({ avatarRef, uri: createWebpDataUri(image) });
+      const image = await directory.loadAvatar(userId, avatarRef, signal);
+      if (image && !signal.aborted) setAvatar({ avatarRef, uri: createWebpDataUri(image) });
     }
 
     // A stranger's photo becomes available when they are accepted.
@@ -24,13 +25,16 @@ export function useAvatarUri(userId, avatarRef) {
       if (changedTables.has('contacts')) tasks.run(loadImage);
     }
 
+    const handleConnect = () => tasks.run(loadImage);
+    connection.on('connect', handleConnect);
     database.on('change', handleChange);
     tasks.run(loadImage);
     return () => {
-      isCurrent = false;
+      controller.abort();
+      connection.off('connect', handleConnect);
       database.off('change', handleChange);
     };
-  }, [database, directory, tasks, userId, avatarRef, isLoaded]);
+  }, [connection, database, directory, tasks, userId, avatarRef, isLoaded]);
 
   return isLoaded ? avatar.uri : null;
 }

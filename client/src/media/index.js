@@ -4,7 +4,7 @@ import { listDiscardedFiles } from '../db/discarded-files';
 
 /** Adds `transfers` to `context`. */
 export function attachMedia(context) {
-  const { connection, database, events, tasks } = context;
+  const { calls, connection, database, events, tasks } = context;
   const transfers = new TransferQueue(context);
   context.transfers = transfers;
   let networkType = null;
@@ -23,6 +23,7 @@ export function attachMedia(context) {
 
   database.on('change', handleDatabaseChange);
   connection.on('connect', () => transfers.skipBackoffs());
+  calls.on('change', () => transfers.updatePause({ isInCall: calls.isInProgress }));
   events.on('networkChanged', ({ type, isConnected }) => {
     // A request stays bound to the interface that it was sent on.
     if (type !== networkType || !isConnected) transfers.restartTransfers();

@@ -47,8 +47,7 @@ async def verify_code(
 ) -> VerifyResponse:
     """Exchange a code for a token. Earlier tokens are revoked and their socket is closed."""
     parse_phone_e164(body.phone_e164)
-    await service.consume_code(session, body.phone_e164, body.code, settings.secret_key)
-    user = await service.sign_in_user(session, body.phone_e164, body.public_identity_key)
+    user = await service.redeem_code(session, body, settings.secret_key)
     await socket_router.disconnect_user(user.id)
     metrics.SIGN_INS.inc()
     return VerifyResponse(

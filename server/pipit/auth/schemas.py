@@ -13,6 +13,11 @@ class VerifyRequest(CodeRequest):
         pattern=r"^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$",
         description="A 32-byte X25519 public key in canonical base64",
     )
+    idempotency_key: str | None = Field(
+        default=None,
+        pattern=r"^[A-Za-z0-9+/]{24}$",
+        description="18 secret random bytes in base64, which allow a retry after a lost response",
+    )
 
 
 class TokenResponse(ApiModel):

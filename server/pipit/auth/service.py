@@ -10,6 +10,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pipit.auth.models import LoginCode
+from pipit.auth.schemas import VerifyRequest
 from pipit.clock import get_utc_now
 from pipit.errors import DomainError, RateLimitError
 from pipit.users.models import User
@@ -61,20 +62,30 @@ async def create_code(session: AsyncSession, phone_e164: str, secret_key: Secret
 
 
 async def consume_code(
-    session: AsyncSession, phone_e164: str, code: str, secret_key: SecretStr
-) -> None:
-    """Delete a correct `code` in the caller's transaction, or count a wrong one and raise."""
+    session: AsyncSession, request: VerifyRequest, secret_key: SecretStr
+) -> bool:
+    """Invalidate a correct code in the caller's transaction, or count a wrong one and raise.
+
+    Return whether `request` is a retry of the one that has already consumed the code.
+    """
     # The row lock serialises concurrent attempts, so each one is counted.
     login_code = await session.get(
-        LoginCode, compute_keyed_hash(phone_e164, secret_key), with_for_update=True
+        LoginCode, compute_keyed_hash(request.phone_e164, secret_key), with_for_update=True
     )
     raise_if_locked(login_code)
     if login_code is None or login_code.expires_at <= get_utc_now():
         raise ExpiredCodeError("The number has no unexpired code")
-    code_hash = compute_keyed_hash(f"{phone_e164}:{code}", secret_key)
+    code_hash = compute_keyed_hash(f"{request.phone_e164}:{request.code}", secret_key)
+    request_hash = compute_keyed_hash(request.model_dump_json(), secret_key)
+    if hmac.compare_digest(login_code.code_hash, request_hash):
+        return True
     if hmac.compare_digest(login_code.code_hash, code_hash):
-        await session.delete(login_code)
-        return
+        if request.idempotency_key:
+            login_code.code_hash = request_hash
+            login_code.failed_attempt_count = 0
+        else:
+            await session.delete(login_code)
+        return False
     login_code.failed_attempt_count += 1
     if login_code.failed_attempt_count % MAX_FAILED_ATTEMPTS == 0:
         login_code.locked_until = get_utc_now() + LOCK_DURATION
@@ -98,6 +109,18 @@ async def sign_in_user(session: AsyncSession, phone_e164: str, public_identity_k
         user.public_identity_key = public_identity_key
         revoke_tokens(user)
     await session.commit()
+    return user
+
+
+async def redeem_code(session: AsyncSession, request: VerifyRequest, secret_key: SecretStr) -> User:
+    """Sign in. A retry revokes no token, because it can arrive after a later one has succeeded."""
+    is_retry = await consume_code(session, request, secret_key)
+    if not is_retry:
+        return await sign_in_user(session, request.phone_e164, request.public_identity_key)
+    user = (await session.exec(select(User).where(User.phone_e164 == request.phone_e164))).first()
+    await session.commit()
+    if user is None:
+        raise ExpiredCodeError("The account that used the code is deleted")
     return user
 
 
