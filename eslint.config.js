@@ -44,6 +44,50 @@ const UI_PACKAGES = {
   message: 'This directory also runs under Node. Take the dependency as a parameter.',
 };
 
+// Node and Chromium have these, so no test would fail. Hermes and React Native do not.
+const MISSING_ON_PHONE = 'It does not exist on a phone.';
+const MISSING_GLOBALS = [
+  'Buffer',
+  'document',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'WebAssembly',
+  'window',
+];
+const MISSING_PROPERTIES = [
+  'Array.fromAsync',
+  'crypto.randomUUID',
+  'crypto.subtle',
+  'Intl.DisplayNames',
+  'Intl.DurationFormat',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+  'Intl.supportedValuesOf',
+  'Map.groupBy',
+  'Object.groupBy',
+  'Uint8Array.fromBase64',
+  'Uint8Array.fromHex',
+  'throwIfAborted',
+  'toBase64',
+  'toHex',
+  'toSorted',
+].map((name) => {
+  const [property, object] = name.split('.').reverse();
+  return { object, property, message: MISSING_ON_PHONE };
+});
+
+const THIRD_PARTY_COMPONENT =
+  '/^(Animated|CameraView|FlashList|GestureHandlerRootView|Image|KeyboardAvoidingView|Svg|VideoView)$/';
+const THIRD_PARTY_CLASS_NAME = {
+  selector: `JSXOpeningElement:matches([name.name=${THIRD_PARTY_COMPONENT}], [name.object.name=${THIRD_PARTY_COMPONENT}]) > JSXAttribute[name.name=/[cC]lassName$/]`,
+  message: 'On a phone, className works only on core components. Use style.',
+};
+
 module.exports = defineConfig([
   {
     ignores: ['server', '**/dist', '**/.expo', '*/android', '*/ios', 'test-results', '**/*.d.ts'],
@@ -72,7 +116,12 @@ module.exports = defineConfig([
         'error',
         { paths: [ICON_BARREL], patterns: [NATIVE_ONLY_PACKAGES] },
       ],
-      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_ON_PHONE })),
+      ],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-syntax': ['error', THIRD_PARTY_CLASS_NAME],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

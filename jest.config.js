@@ -5,7 +5,6 @@ const REACT_NATIVE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@?expo',
-  '@formatjs',
   '@reduxjs',
   '@shopify/flash-list',
   'geolib',
@@ -16,14 +15,16 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+// Global lookups are slow in Jest's sandbox, and the cryptography makes millions.
+const CRYPTOGRAPHY_GLOBALS = ['Math', 'Float64Array', 'Uint8Array'];
+
 const createIgnorePatterns = (packages) => [`/node_modules/(?!${packages.join('|')})`];
 
 function createNodeProject(displayName, testMatch) {
   return {
     displayName,
     testMatch,
-    // Global lookups are slow in Jest's sandbox, and the cryptography makes millions.
-    sandboxInjectedGlobals: ['Math', 'Float64Array', 'Uint8Array'],
+    sandboxInjectedGlobals: CRYPTOGRAPHY_GLOBALS,
     roots: ['<rootDir>/client'],
     transform: {
       '\\.js$': [
@@ -43,6 +44,7 @@ function createNativeProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    sandboxInjectedGlobals: CRYPTOGRAPHY_GLOBALS,
     roots: ['<rootDir>/client'],
     testMatch: ['<rootDir>/client/tests/native/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/client/tests/native/setup.js'],
