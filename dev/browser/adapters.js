@@ -1,3 +1,4 @@
+import './press-cancellation';
 import './preview.css';
 
 import { appState } from '../../client/src/adapters/app-state';
