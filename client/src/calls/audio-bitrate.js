@@ -9,7 +9,7 @@ const CONGESTION_RECOVERY = 100;
 const BITRATE_STEP = 500;
 
 // 7 minutes per MB is 2,381 bytes a second. The margin pays for set-up and signalling.
-const BUDGET_BYTES_PER_SECOND = 2200;
+const BUDGET_BYTES_PER_SECOND = 2150;
 const SETUP_BYTES = 8000;
 // The bitrate reaches MIN_BUDGET_BITRATE when the call is this far over its budget.
 const MAX_EXCESS_BYTES = 6000;

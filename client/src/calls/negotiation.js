@@ -1,4 +1,4 @@
-import { buildSdp, extractDescription } from './sdp';
+import { buildSdp, extractDescription, NO_SSRC } from './sdp';
 
 /**
  * The offers and answers of one peer connection. Only the caller offers, and each ICE restart
@@ -12,16 +12,25 @@ export class Negotiation {
   #isCaller;
   #generation = 0;
   #appliedSdp = null;
+  #videoDirection = 'recvonly';
 
   constructor(peerConnection, { isCaller }) {
     this.#peerConnection = peerConnection;
     this.#isCaller = isCaller;
     // A voice call has a video section too, so that video starts without a new offer.
-    if (isCaller) peerConnection.addTransceiver('video', { direction: 'sendrecv' });
+    if (isCaller) peerConnection.addTransceiver('video', { direction: this.#videoDirection });
   }
 
   get videoTransceiver() {
     return this.#peerConnection.getTransceivers()[1];
+  }
+
+  /** Gives the next description video SSRCs. An idle video sender costs an RTCP packet a second. */
+  addVideoSender() {
+    if (this.#videoDirection === 'sendrecv') return;
+    this.#videoDirection = 'sendrecv';
+    if (this.#isCaller) this.videoTransceiver.direction = this.#videoDirection;
+    this.#appliedSdp = null;
   }
 
   /** Creates the first offer, or one that restarts ICE. */
@@ -40,14 +49,15 @@ export class Negotiation {
   async applyRemote({ generation, description }, videoFlow) {
     const peerConnection = this.#peerConnection;
     const type = this.#isCaller ? 'answer' : 'offer';
-    const sdp = buildSdp({ ...description, generation }, type, videoFlow);
+    const sendsVideo = videoFlow.sendsVideo && description.videoSsrc !== NO_SSRC;
+    const sdp = buildSdp({ ...description, generation }, type, { ...videoFlow, sendsVideo });
     if (generation < this.#generation || sdp === this.#appliedSdp) return;
     if (this.#isCaller) {
       await peerConnection.setLocalDescription();
       await peerConnection.setRemoteDescription({ type, sdp });
     } else {
       await peerConnection.setRemoteDescription({ type, sdp });
-      this.videoTransceiver.direction = 'sendrecv';
+      this.videoTransceiver.direction = this.#videoDirection;
       await peerConnection.setLocalDescription();
       this.#generation = generation;
     }

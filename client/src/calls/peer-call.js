@@ -125,8 +125,6 @@ export class PeerCall extends Call {
       const link = await this.openLink();
       this.#negotiation = new Negotiation(link.peerConnection, { isCaller: this.#isCaller });
       this.#subscribeToLink(link);
-      await this.#video.updateCamera();
-      if (this.#isCaller) await this.#negotiation.createOffer();
     });
     this.setCameraOn(withVideo);
   }
@@ -151,9 +149,10 @@ export class PeerCall extends Call {
       const negotiation = this.#negotiation;
       if (!negotiation) return;
       await this.#video.updateCamera();
-      if (this.#isCaller && this.#lostGeneration === negotiation.local.generation) {
-        await negotiation.createOffer();
-      }
+      if (this.#video.getFlags().isCameraOn) negotiation.addVideoSender();
+      const needsOffer =
+        !negotiation.local || negotiation.local.generation === this.#lostGeneration;
+      if (this.#isCaller && needsOffer) await negotiation.createOffer();
       if (this.#remoteSignal) {
         await negotiation.applyRemote(this.#remoteSignal, this.#video.getPeerFlow());
         await this.#video.updateSender(negotiation.videoTransceiver.sender);

@@ -5,6 +5,8 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { MAX_AUDIO_BITRATE } from './audio-bitrate';
 
 export const MAX_CANDIDATE_COUNT = 24;
+/** The video and RTX SSRCs of a phone whose camera has not been on. */
+export const NO_SSRC = 0;
 
 // Each packet has 50 bytes of headers, so the longest Opus packet is the cheapest.
 const AUDIO_PACKET_MS = 120;
@@ -32,6 +34,8 @@ export function extractDescription(sdp) {
   const [, audio, video] = sdp.split(/^m=/m);
   const readNumber = (section, pattern) => Number(new RegExp(pattern).exec(section)[1]);
   const vp8PayloadType = readNumber(video, /a=rtpmap:(\d+) VP8\//);
+  const [, videoSsrc = NO_SSRC, rtxSsrc = NO_SSRC] =
+    /a=ssrc-group:FID (\d+) (\d+)/.exec(video) ?? [];
   const candidates = [...audio.matchAll(UDP_CANDIDATE)].map(
     ([, priority, address, port, type]) => ({
       priority: Number(priority),
@@ -50,8 +54,8 @@ export function extractDescription(sdp) {
     transportCcId: readNumber(video, `a=extmap:(\\d+) ${TRANSPORT_CC_URI}`),
     orientationId: readNumber(video, `a=extmap:(\\d+) ${ORIENTATION_URI}`),
     audioSsrc: readNumber(audio, /a=ssrc:(\d+)/),
-    videoSsrc: readNumber(video, /a=ssrc-group:FID (\d+)/),
-    rtxSsrc: readNumber(video, /a=ssrc-group:FID \d+ (\d+)/),
+    videoSsrc: Number(videoSsrc),
+    rtxSsrc: Number(rtxSsrc),
     candidates: candidates.slice(0, MAX_CANDIDATE_COUNT),
   };
 }
