@@ -1,49 +1,49 @@
-// Matches the phone's address book against registered numbers.
-import { DAY_MS } from '../constants/time';
+// Matches the phone's address book against the stored contacts, without using the network.
 import { listContacts, setAddressBookName } from '../db/contacts';
-import { listNumbersCheckedBetween } from '../db/phone-lookups';
 import { splitIntoBatches } from '../utils/arrays';
 import { yieldToEventLoop } from '../utils/clock';
 import { getPhoneNumberCandidates } from '../utils/phone-number';
 import { normalizeName } from '../utils/text';
 
-// How long the answer "not registered" is trusted.
-const MAX_LOOKUP_AGE_MS = 7 * DAY_MS;
-const ENTRIES_PER_TASK = 100;
+const NUMBERS_PER_TASK = 100;
+
+// Parsing 5,000 numbers takes seconds on Hermes, so each is parsed once per run.
+const candidateCachesByIdentity = new WeakMap();
+
+/** Returns a Map that has the E.164 candidates of each of `savedNumbers`. */
+async function parseSavedNumbers({ identity, clock }, savedNumbers) {
+  const cache = candidateCachesByIdentity.get(identity) ?? new Map();
+  candidateCachesByIdentity.set(identity, cache);
+  const newNumbers = savedNumbers.filter((number) => !cache.has(number));
+  for (const batch of splitIntoBatches(newNumbers, NUMBERS_PER_TASK)) {
+    for (const number of batch) {
+      // A concurrent call may have parsed it.
+      if (!cache.has(number))
+        cache.set(number, getPhoneNumberCandidates(number, identity.phoneE164));
+    }
+    await yieldToEventLoop(clock);
+  }
+  return cache;
+}
 
 /**
  * Converts the adapter's `{ id, name, phoneNumbers }` entries to `{ id, name, candidates }`,
  * omitting those with no valid number other than the user's own.
  */
-export async function parseAddressBook({ identity, clock }, rawEntries) {
-  const entries = [];
-  for (const batch of splitIntoBatches(rawEntries, ENTRIES_PER_TASK)) {
-    for (const { id, name, phoneNumbers } of batch) {
-      const candidates = phoneNumbers
-        .flatMap((number) => getPhoneNumberCandidates(number, identity.phoneE164))
-        .filter((candidate) => candidate !== identity.phoneE164);
-      if (candidates.length > 0) entries.push({ id, name: normalizeName(name), candidates });
-    }
-    await yieldToEventLoop(clock);
-  }
-  return entries;
-}
-
-/** Looks up the numbers that are neither known contacts nor checked within `maxAgeMs`. */
-export async function lookUpAddressBook(context, entries, maxAgeMs = MAX_LOOKUP_AGE_MS) {
-  const { database, directory, clock } = context;
-  const now = clock.now();
-  const skippedNumbers = new Set([
-    ...(await listContacts(database)).map((contact) => contact.phoneE164),
-    ...(await listNumbersCheckedBetween(database, now - maxAgeMs + 1, now)),
-  ]);
-  const numbers = new Set(entries.flatMap((entry) => entry.candidates));
-  await directory.lookUpNumbers([...numbers].filter((number) => !skippedNumbers.has(number)));
+export async function parseAddressBook(context, rawEntries) {
+  const savedNumbers = rawEntries.flatMap((entry) => entry.phoneNumbers);
+  const candidatesByNumber = await parseSavedNumbers(context, savedNumbers);
+  return rawEntries.flatMap(({ id, name, phoneNumbers }) => {
+    const candidates = phoneNumbers
+      .flatMap((number) => candidatesByNumber.get(number))
+      .filter((candidate) => candidate !== context.identity.phoneE164);
+    return candidates.length > 0 ? [{ id, name: normalizeName(name), candidates }] : [];
+  });
 }
 
 /**
- * Gives stored contacts their address book names, without using the network. Returns the
- * `contacts` that match an entry, and the `unmatchedEntries`.
+ * Gives stored contacts their address book names. Returns the `contacts` that match an entry,
+ * and the `unmatchedEntries`.
  */
 export function matchAddressBook({ database }, entries) {
   const namesByNumber = new Map(

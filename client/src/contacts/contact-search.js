@@ -1,6 +1,16 @@
 import { getContactName } from './names';
 import { normalizeSearchText } from '../utils/search-text';
 
+// Normalizing a large address book again on each keystroke would delay typing.
+const searchNamesByContact = new WeakMap();
+
+function getSearchName(contact, getName) {
+  if (!searchNamesByContact.has(contact)) {
+    searchNamesByContact.set(contact, normalizeSearchText(getName(contact)));
+  }
+  return searchNamesByContact.get(contact);
+}
+
 export function sortContactsByName(contacts) {
   const { compare } = new Intl.Collator();
   return [...contacts].sort((first, second) =>
@@ -15,6 +25,6 @@ export function filterContacts(contacts, query, getName = getContactName) {
   const digits = text.replace(/[\s()+.-]/g, '').replace(/^0+(?=\d)/, '');
   return contacts.filter(
     (contact) =>
-      normalizeSearchText(getName(contact)).includes(text) || contact.phoneE164?.includes(digits),
+      getSearchName(contact, getName).includes(text) || contact.phoneE164?.includes(digits),
   );
 }

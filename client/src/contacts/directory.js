@@ -1,5 +1,7 @@
+import { Semaphore } from 'async-mutex';
+
 import { isTrustedContact } from './strangers';
-import { downloadAvatar, fetchProfiles, lookUpUsers, MAX_KEYS_PER_REQUEST } from '../api/users';
+import { downloadAvatar, fetchProfiles, lookUpUsers } from '../api/users';
 import { DAY_MS } from '../constants/time';
 import { getAvatarImage, saveAvatarImage } from '../db/avatars';
 import { getContact, listContacts, listUnknownUserIds, saveContactProfile } from '../db/contacts';
@@ -13,6 +15,8 @@ import { KeyedQueue } from '../utils/keyed-queue';
 const MAX_PROFILE_AGE_MS = 7 * DAY_MS;
 // About 10 KB, which arrives within the request timeout at 2.4 kbps.
 const MAX_PROFILES_PER_REQUEST = 64;
+// Each further request would open a TLS connection, and compete with messages for the link.
+const MAX_CONCURRENT_AVATAR_DOWNLOADS = 2;
 
 async function mayDownloadAvatar(db, userId) {
   const contact = await getContact(db, userId);
@@ -26,6 +30,7 @@ export class Directory {
   #context;
   #profileRequests = new Map();
   #avatarQueue = new KeyedQueue();
+  #avatarSemaphore = new Semaphore(MAX_CONCURRENT_AVATAR_DOWNLOADS);
 
   constructor(context) {
     this.#context = context;
@@ -62,17 +67,13 @@ export class Directory {
     }
   }
 
-  /** Returns the profiles registered under `phoneNumbers`. Each batch is saved as it arrives. */
+  /** Stores and returns the profiles of `phoneNumbers`, which are at most MAX_KEYS_PER_REQUEST. */
   async lookUpNumbers(phoneNumbers) {
     const { database, http, clock } = this.#context;
-    const foundProfiles = [];
-    for (const batch of splitIntoBatches(phoneNumbers, MAX_KEYS_PER_REQUEST)) {
-      const profiles = await lookUpUsers(http, batch);
-      await this.#saveProfiles(profiles);
-      await savePhoneLookups(database, batch, clock.now());
-      foundProfiles.push(...profiles);
-    }
-    return foundProfiles;
+    const profiles = await lookUpUsers(http, phoneNumbers);
+    await this.#saveProfiles(profiles);
+    await savePhoneLookups(database, phoneNumbers, clock.now());
+    return profiles;
   }
 
   /** Returns the id of the user of `phoneE164`, if any. Offline, it finds stored contacts. */
@@ -86,16 +87,19 @@ export class Directory {
 
   /**
    * Returns the WebP bytes of an avatar, downloading each `avatarRef` once. For a stranger or a
-   * blocked contact, or beyond the data budget, it downloads nothing and returns null.
+   * blocked contact, beyond the data budget, or if `signal` aborts while the download is queued, it
+   * downloads nothing and returns null.
    */
-  loadAvatar(userId, avatarRef) {
+  loadAvatar(userId, avatarRef, signal) {
     const { budget, database, http } = this.#context;
     return this.#avatarQueue.runTask(userId, async () => {
       const storedImage = await getAvatarImage(database, userId, avatarRef);
       if (storedImage) return storedImage;
       if (budget.isEnforced || !(await mayDownloadAvatar(database, userId))) return null;
-      const image = await downloadAvatar(http, userId);
-      await saveAvatarImage(database, userId, avatarRef, image);
+      const image = await this.#avatarSemaphore.runExclusive(() =>
+        signal?.aborted ? null : downloadAvatar(http, userId),
+      );
+      if (image) await saveAvatarImage(database, userId, avatarRef, image);
       return image;
     });
   }
