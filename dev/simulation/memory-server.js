@@ -19,6 +19,7 @@ export class MemoryServer {
       /^get \/users$/,
       ({ params }) => params.ids.match(/.{8}/g).flatMap((id) => this.users.get(id) ?? []),
     ],
+    [/^get \/users\/[^/]+\/avatar$/, () => new ArrayBuffer(1)],
     ...createGroupRoutes(this.users),
   ];
 

@@ -1,6 +1,6 @@
 export const MAX_ATTACHMENT_BYTES = 100_000_000;
 export const MAX_VIDEO_SECONDS = 60;
-export const MAX_SELECTED_FILES = 10;
+export const MAX_SELECTED_FILES = 50;
 
 /** The plaintext bytes of every chunk but the last. The value is part of the wire format. */
 export const CHUNK_BYTES = 64 * 1024;

@@ -36,6 +36,7 @@ export class TransferQueue extends EventEmitter {
   #sizers = new Map();
   #isRefreshing = false;
   #isStale = false;
+  #isPaused = false;
   #isStopped = false;
 
   constructor(context) {
@@ -71,7 +72,16 @@ export class TransferQueue extends EventEmitter {
   /** Starts every transfer again on a new network, whose speed is unknown. */
   restartTransfers() {
     this.#sizers.clear();
-    for (const transfer of this.#transfers.values()) transfer.abortAttempt();
+    this.#abortAttempts();
+  }
+
+  /** Pauses transfers during a call on a slow link, where each request would delay its audio. */
+  updatePause({ isInCall }) {
+    const isPaused = isInCall && [...this.#sizers.values()].some((sizer) => sizer.isLinkSlow);
+    if (isPaused === this.#isPaused) return;
+    this.#isPaused = isPaused;
+    if (isPaused) this.#abortAttempts();
+    else this.refreshTransfers();
   }
 
   skipBackoffs() {
@@ -80,6 +90,10 @@ export class TransferQueue extends EventEmitter {
 
   stop() {
     this.#isStopped = true;
+    this.#abortAttempts();
+  }
+
+  #abortAttempts() {
     for (const transfer of this.#transfers.values()) transfer.abortAttempt();
   }
 
@@ -118,11 +132,12 @@ export class TransferQueue extends EventEmitter {
 
   #startJobs(jobs, busyLanes) {
     const { clock, network } = this.#context;
+    const canStart = network.isConnected && !this.#isPaused && !this.#isStopped;
     for (const [key, { type, lane, attachment }] of jobs) {
       if (!this.#transfers.has(key)) {
         this.#transfers.set(key, new Transfer(this.#context, type, () => this.emit('change')));
       }
-      if (busyLanes.has(lane) || !network.isConnected || this.#isStopped) continue;
+      if (busyLanes.has(lane) || !canStart) continue;
       busyLanes.add(lane);
       if (!this.#sizers.has(type)) this.#sizers.set(type, new RequestSizer(clock));
       const attempt = this.#transfers.get(key).startAttempt(attachment, this.#sizers.get(type));
