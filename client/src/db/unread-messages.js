@@ -4,20 +4,21 @@
  */
 export async function listUnreadConversations(db) {
   const rows = await db.getAll(
-    `SELECT c.*, phoneE164, displayName, addressBookName, unreadCount, unnotifiedCount, lastRowId,
+    `SELECT c.*, phoneE164, displayName, addressBookName, m.rowid AS lastRowId,
+       (SELECT COUNT(*) FROM messages INDEXED BY unnotifiedMessages
+        WHERE conversationId = c.id AND isUnread = 1 AND isNotified = 0) AS unnotifiedCount,
        json_object('senderId', m.senderId, 'kind', m.kind, 'body', substr(m.body, 1, 500),
          'details', json(m.details),
          'sender', json((
            SELECT json_object('phoneE164', phoneE164, 'displayName', displayName,
              'addressBookName', addressBookName)
            FROM contacts WHERE userId = m.senderId))) AS lastMessage
-     FROM (
-       SELECT conversationId, COUNT(*) AS unreadCount, SUM(NOT isNotified) AS unnotifiedCount,
-         MAX(rowid) AS lastRowId
-       FROM messages INDEXED BY unreadMessages WHERE isUnread = 1 GROUP BY conversationId) unread
-     JOIN conversations c ON c.id = unread.conversationId
-     JOIN messages m ON m.rowid = lastRowId
+     FROM conversations c
+     CROSS JOIN messages m ON m.rowid = (
+       SELECT MAX(rowid) FROM messages INDEXED BY unreadMessagesByArrival
+       WHERE conversationId = c.id AND isUnread = 1)
      LEFT JOIN contacts ON userId = c.id
+     WHERE unreadCount > 0
      ORDER BY lastRowId`,
   );
   return rows.map((row) => ({ ...row, lastMessage: JSON.parse(row.lastMessage) }));
@@ -25,7 +26,7 @@ export async function listUnreadConversations(db) {
 
 export function markMessagesNotified(db, conversationId, maxRowId) {
   return db.run(
-    `UPDATE messages SET isNotified = 1
+    `UPDATE messages INDEXED BY unnotifiedMessages SET isNotified = 1
      WHERE conversationId = ? AND isUnread = 1 AND isNotified = 0 AND rowid <= ?`,
     [conversationId, maxRowId],
   );
