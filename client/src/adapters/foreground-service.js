@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import i18next from 'i18next';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import notifee, {
   AndroidCategory,
   AndroidForegroundServiceType,
@@ -12,17 +12,18 @@ import { STATE_TIMEOUT_MS } from '../calls/call-states';
 const SERVICE_NOTIFICATION_ID = 'foreground-service';
 const RING_NOTIFICATION_ID = 'incoming-call';
 const OPEN_APP_ACTION = { id: 'default', launchActivity: 'default' };
+const {
+  FOREGROUND_SERVICE_TYPE_MICROPHONE: MICROPHONE,
+  FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING: REMOTE_MESSAGING,
+} = AndroidForegroundServiceType;
 
 // The texts of a reason are under `foregroundService.<reason>` in the language files.
 const REASONS = {
-  // Android refuses this type unless the app is visible and may use the microphone.
   call: {
-    serviceType: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
     importance: AndroidImportance.LOW,
     options: { category: AndroidCategory.CALL },
   },
   incomingCall: {
-    serviceType: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING,
     importance: AndroidImportance.HIGH,
     options: {
       category: AndroidCategory.CALL,
@@ -31,7 +32,6 @@ const REASONS = {
     },
   },
   stayConnected: {
-    serviceType: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING,
     importance: AndroidImportance.LOW,
     options: { category: AndroidCategory.SERVICE },
   },
@@ -56,9 +56,17 @@ async function showNotification(id, reason, serviceOptions) {
   });
 }
 
+/** Not the service's notification: Android launches a full-screen action only for a new one. */
+function updateRingNotification(isRinging) {
+  return isRinging
+    ? showNotification(RING_NOTIFICATION_ID, 'incomingCall')
+    : notifee.cancelDisplayedNotification(RING_NOTIFICATION_ID);
+}
+
 function createAndroidService() {
   const activeReasons = new Set();
   const mutex = new Mutex();
+  let runningTypes = [];
   let finishTask = () => {};
 
   // JavaScript timers run in the background only while this task is pending.
@@ -66,26 +74,44 @@ function createAndroidService() {
   // A tap opens the app by itself, but the library warns about an event without a handler.
   notifee.onBackgroundEvent(async () => {});
 
+  function getServiceType(reason) {
+    // Requesting the microphone type from the background crashes the app on Android 14.
+    const canUseMicrophone =
+      AppState.currentState === 'active' || runningTypes.includes(MICROPHONE);
+    return reason === 'call' && canUseMicrophone ? MICROPHONE : REMOTE_MESSAGING;
+  }
+
+  async function startService() {
+    const types = [...new Set([...activeReasons].map(getServiceType))];
+    const shownReason = activeReasons.has('call') ? 'call' : 'stayConnected';
+    await showNotification(SERVICE_NOTIFICATION_ID, shownReason, {
+      asForegroundService: true,
+      foregroundServiceTypes: types,
+    });
+    runningTypes = types;
+  }
+
+  async function stopService() {
+    // The library starts an idle service in order to stop it, and crashes if that is refused.
+    if (runningTypes.length === 0) return;
+    runningTypes = [];
+    await notifee.stopForegroundService();
+    finishTask();
+  }
+
   async function updateService() {
-    const reasons = Object.keys(REASONS).filter((reason) => activeReasons.has(reason));
-    // Android launches a full-screen action only for a new notification. This one comes first,
-    // because the service may be refused in the background.
-    if (activeReasons.has('incomingCall') && !activeReasons.has('call')) {
-      await showNotification(RING_NOTIFICATION_ID, 'incomingCall');
-    } else {
-      await notifee.cancelDisplayedNotification(RING_NOTIFICATION_ID);
-    }
-    if (reasons.length > 0) {
-      const shownReason = reasons.includes('call') ? 'call' : 'stayConnected';
-      await showNotification(SERVICE_NOTIFICATION_ID, shownReason, {
-        asForegroundService: true,
-        foregroundServiceTypes: [...new Set(reasons.map((name) => REASONS[name].serviceType))],
-      });
-    } else {
-      await notifee.stopForegroundService();
-      finishTask();
+    try {
+      // It comes first, because the service may be refused in the background.
+      await updateRingNotification(activeReasons.has('incomingCall') && !activeReasons.has('call'));
+    } finally {
+      // Unlike that notification, the service works without the notification permission.
+      await (activeReasons.size > 0 ? startService() : stopService());
     }
   }
+
+  AppState.addEventListener('change', async (state) => {
+    if (state === 'active' && activeReasons.has('call')) await mutex.runExclusive(updateService);
+  });
 
   return {
     isSupported: true,
