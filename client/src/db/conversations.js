@@ -93,7 +93,6 @@ export async function listConversations(db) {
     `SELECT c.*, phoneE164, displayName, addressBookName, avatarRef,
        iif(m.id IS NULL, NULL, ${MESSAGE_PREVIEW_JSON}) AS lastMessage,
        (SELECT durationMs FROM voiceDrafts WHERE conversationId = c.id) AS voiceDraftMs,
-       (SELECT COUNT(*) FROM messages WHERE conversationId = c.id AND isUnread = 1) AS unreadCount,
        (SELECT COUNT(*) FROM messages WHERE conversationId = c.id AND status IN ('queued', 'sent')
           AND NOT EXISTS (
             SELECT 1 FROM deliveries

@@ -15,6 +15,7 @@ import { StatusIcon } from '../chat/status-icon';
 import { Icon } from '../ui/icon';
 import { Tag } from '../ui/tag';
 import { Text } from '../ui/text';
+import { UnreadBadge } from '../ui/unread-badge';
 
 function StateIcon({ icon, label, size }) {
   return (
@@ -29,23 +30,6 @@ function PendingTag({ count }) {
   const isConnected = useSelector((state) => state.status.connection === 'connected');
   return (
     <Tag icon={Clock} label={isConnected ? t('chats.sending') : t('chats.queued', { count })} />
-  );
-}
-
-function UnreadBadge({ count, isMuted }) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormat();
-  const fill = isMuted ? 'bg-surface-variant' : 'bg-primary';
-  return (
-    <View
-      role="img"
-      aria-label={t('chats.unread', { count })}
-      className={`min-h-[22px] min-w-[22px] items-center justify-center rounded-full px-1.5 ${fill}`}
-    >
-      <Text variant="caption" weight="700" color={isMuted ? 'text-muted' : 'on-primary'}>
-        {formatNumber(count)}
-      </Text>
-    </View>
   );
 }
 
