@@ -30,13 +30,14 @@ async function selectAction(context, attachment) {
 export class TransferQueue extends EventEmitter {
   /** Whether an auto-download waits for the user to say if the Wi-Fi is metered. */
   needsWifiChoice = false;
+  /** Whether every transfer waits for the end of a call. */
+  isPaused = false;
 
   #context;
   #transfers = new Map();
   #sizers = new Map();
   #isRefreshing = false;
   #isStale = false;
-  #isPaused = false;
   #isStopped = false;
 
   constructor(context) {
@@ -78,8 +79,8 @@ export class TransferQueue extends EventEmitter {
   /** Pauses transfers during a call on a slow link, where each request would delay its audio. */
   updatePause({ isInCall }) {
     const isPaused = isInCall && [...this.#sizers.values()].some((sizer) => sizer.isLinkSlow);
-    if (isPaused === this.#isPaused) return;
-    this.#isPaused = isPaused;
+    if (isPaused === this.isPaused) return;
+    this.isPaused = isPaused;
     if (isPaused) this.#abortAttempts();
     else this.refreshTransfers();
   }
@@ -132,7 +133,7 @@ export class TransferQueue extends EventEmitter {
 
   #startJobs(jobs, busyLanes) {
     const { clock, network } = this.#context;
-    const canStart = network.isConnected && !this.#isPaused && !this.#isStopped;
+    const canStart = network.isConnected && !this.isPaused && !this.#isStopped;
     for (const [key, { type, lane, attachment }] of jobs) {
       if (!this.#transfers.has(key)) {
         this.#transfers.set(key, new Transfer(this.#context, type, () => this.emit('change')));
