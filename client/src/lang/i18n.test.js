@@ -29,9 +29,11 @@ test('a fraction has the decimal separator of the language', () => {
   expect(i18next.t('voice.rate', { lng: 'fr', rate: 1.5 })).toBe('1,5×');
 });
 
-test('a phone number is isolated in an Arabic sentence', () => {
+test('a phone number is isolated in an Arabic sentence, and does not wrap', () => {
   const number = '+254 712 123456';
-  expect(i18next.t('newChat.notRegistered', { lng: 'ar', number })).toContain(isolateText(number));
+  expect(i18next.t('newChat.notRegistered', { lng: 'ar', number })).toContain(
+    isolateText('+254\u00A0712\u00A0123456'),
+  );
 });
 
 test('an English sentence isolates only a right-to-left name', () => {

@@ -2,6 +2,8 @@ import { getLocaleDirection } from './languages';
 import { isolateText } from '../utils/bidi-isolation';
 import { getTextDirection } from '../utils/text-direction';
 
+const PHONE_NUMBER_PATTERN = /^\+[\d ]+$/;
+
 const numberFormatsByLocale = new Map();
 
 function getNumberFormat(locale) {
@@ -9,6 +11,10 @@ function getNumberFormat(locale) {
     numberFormatsByLocale.set(locale, new Intl.NumberFormat(locale, { useGrouping: false }));
   }
   return numberFormatsByLocale.get(locale);
+}
+
+function preventPhoneNumberWrap(text) {
+  return PHONE_NUMBER_PATTERN.test(text) ? text.replaceAll(' ', '\u00A0') : text;
 }
 
 /**
@@ -20,7 +26,8 @@ export const placeholderFormatter = {
   format(value, formatName, locale) {
     if (typeof value === 'number') return getNumberFormat(locale).format(value);
     if (typeof value !== 'string') return value;
-    const hasRtlText = getLocaleDirection(locale) === 'rtl' || getTextDirection(value) === 'rtl';
-    return hasRtlText ? isolateText(value) : value;
+    const text = preventPhoneNumberWrap(value);
+    const hasRtlText = getLocaleDirection(locale) === 'rtl' || getTextDirection(text) === 'rtl';
+    return hasRtlText ? isolateText(text) : text;
   },
 };
