@@ -4,6 +4,10 @@ body * {
   scrollbar-width: none;
 }
 
+button {
+  text-align: start;
+}
+
 /* A phone mirrors left alignment with the layout. */
 .text-left:not(.text-center) {
   text-align: -webkit-match-parent;
