@@ -17,8 +17,9 @@ export function bindLanguage({ adapters, store }) {
     setting = store.getState().settings.language;
     applyLanguage();
   });
-  // Runs at once, and on each return to the app: Android changes its language without a restart.
-  adapters.appState.subscribe(applyLanguage);
+  // Android changes its language without restarting the app.
+  adapters.appState.subscribe((isForeground) => isForeground && applyLanguage());
+  applyLanguage();
 }
 
 /**

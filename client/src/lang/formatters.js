@@ -7,10 +7,12 @@ const KB = 1000;
 const MB = 1000 * KB;
 const DAYS_PER_WEEK = 7;
 const MINOR_UNIT_DIGITS = 2;
+// By `uses24hourClock`. When that is null, the locale's own cycle applies.
+const HOUR_CYCLES = { true: 'h23', false: 'h12' };
 
 /** Returns the formatters for the BCP 47 tag `locale`. */
 export function createFormatters(locale, t) {
-  const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
+  const hourCycle = HOUR_CYCLES[getCalendars()[0].uses24hourClock];
   const createDateFormat = (options) => new Intl.DateTimeFormat(locale, options);
   const timeOptions = { hour: 'numeric', minute: '2-digit', hourCycle };
   const timeFormat = createDateFormat(timeOptions);
