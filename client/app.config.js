@@ -2,7 +2,14 @@ const { version } = require('./package.json');
 const { light, dark } = require('./src/constants/colors.json');
 
 const APPLICATION_ID = 'app.pipit.messenger';
-const { ANDROID_MAPS_API_KEY } = process.env;
+const ANDROID_MAPS_API_KEY = process.env.ANDROID_MAPS_API_KEY;
+
+const locales = {
+  ar: { ios: require('./src/lang/ar.json').iosPermissions },
+  en: { ios: require('./src/lang/en.json').iosPermissions },
+  es: { ios: require('./src/lang/es.json').iosPermissions },
+  fr: { ios: require('./src/lang/fr.json').iosPermissions },
+};
 
 // Paths are absolute, because dev/ builds the same app from another directory.
 module.exports = {
@@ -14,7 +21,11 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: require.resolve('./assets/icon.png'),
-  ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { UIBackgroundModes: ['audio'] } },
+  locales,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { ...locales.en.ios, UIBackgroundModes: ['audio'] },
+  },
   android: {
     package: APPLICATION_ID,
     // Restoring a backup would roll the key chains back, and a cloud copy would expose content.
@@ -29,6 +40,9 @@ module.exports = {
       'android.permission.VIBRATE',
     ],
     blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
@@ -36,18 +50,11 @@ module.exports = {
   },
   extra: { hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY) },
   plugins: [
-    'expo-router',
-    [
-      'expo-audio',
-      {
-        microphonePermission: 'Pipit uses the microphone for voice messages, videos and calls.',
-        enableBackgroundPlayback: false,
-      },
-    ],
+    ['expo-router', { sitemap: false }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Pipit shares your location only when you send it.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -56,6 +63,7 @@ module.exports = {
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
     'expo-localization',
     'expo-background-task',
+    require.resolve('./plugins/without-push-entitlement'),
     [
       'expo-notifications',
       { icon: require.resolve('./assets/notification-icon.png'), color: light.primary },
@@ -67,26 +75,10 @@ module.exports = {
     ],
     ['expo-sqlite', { useSQLCipher: true, enableFTS: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'expo-contacts',
-      {
-        contactsPermission: 'Pipit checks which of your contacts use it. Names stay on your phone.',
-      },
-    ],
-    ['expo-image-picker', { photosPermission: 'Pipit uses only the photos that you choose.' }],
-    [
-      'expo-camera',
-      {
-        cameraPermission: 'Pipit uses the camera for photos, videos, video calls and safety codes.',
-      },
-    ],
-    [
-      'expo-media-library',
-      {
-        savePhotosPermission: 'Pipit saves only the photos and videos that you choose.',
-        granularPermissions: [],
-      },
-    ],
+    'expo-contacts',
+    'expo-image-picker',
+    'expo-camera',
+    ['expo-media-library', { granularPermissions: [] }],
     [
       'expo-splash-screen',
       {
@@ -98,5 +90,6 @@ module.exports = {
     ],
     require.resolve('./plugins/with-crashlytics'),
     require.resolve('./plugins/with-ios-backup-exclusion'),
+    require.resolve('./plugins/without-dev-client'),
   ],
 };
