@@ -9,12 +9,22 @@ import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Spinner } from '../ui/spinner';
+import { Text } from '../ui/text';
+
+export function PreparationProgress({ position, total }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 items-center justify-center gap-3">
+      <Spinner />
+      {total > 1 && <Text color="text-muted">{t('media.position', { position, total })}</Text>}
+    </View>
+  );
+}
 
 /** Shows `draft` as the recipient will see it, or why it cannot be sent. */
 export function DraftView({ draft, quality }) {
   const { t } = useTranslation();
   const { formatError } = useFormat();
-  if (!draft) return <Spinner className="flex-1" />;
   if (draft.error) {
     return (
       <EmptyState

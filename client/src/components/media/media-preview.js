@@ -9,7 +9,7 @@ import { useSelector } from 'react-redux';
 
 import { CaptionBar } from './caption-bar';
 import { CloseButton } from './dark-screen';
-import { DocumentOffer, DraftView } from './draft-view';
+import { DocumentOffer, DraftView, PreparationProgress } from './draft-view';
 import { Picture } from './picture';
 import { QualityPicker } from './quality-picker';
 import { ThumbnailStrip } from './thumbnail-strip';
@@ -58,10 +58,8 @@ function DraftStrip({ drafts, selectedIndex, disabled, onSelect, onRemove }) {
 /** Shows `sources` with their cost, sends them, and closes its route once none is left. */
 export function MediaPreview({ conversation, sources, initialCaption = '', onRetake }) {
   const { t } = useTranslation();
-  const { drafts, encodeProgress, removeDraft, toggleDocumentMode, sendDraft } = useDrafts(
-    conversation.id,
-    sources,
-  );
+  const { drafts, preparingIndex, encodeProgress, removeDraft, toggleDocumentMode, sendDraft } =
+    useDrafts(conversation.id, sources);
   const defaultQuality = useSelector((state) => getDefaultQuality(state.settings));
   const [quality, setQuality] = useState(defaultQuality);
   const [caption, setCaption] = useState(initialCaption);
@@ -103,7 +101,11 @@ export function MediaPreview({ conversation, sources, initialCaption = '', onRet
         )}
       </Header>
       <View className="flex-1">
-        <DraftView draft={draft} quality={quality} />
+        {draft ? (
+          <DraftView draft={draft} quality={quality} />
+        ) : (
+          <PreparationProgress position={preparingIndex + 1} total={sources.length} />
+        )}
       </View>
       <View className="gap-3 p-3">
         {drafts?.length > 1 && (

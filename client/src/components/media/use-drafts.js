@@ -13,6 +13,7 @@ import { sendAttachment } from '../../media/send-attachment';
 export function useDrafts(conversationId, sources) {
   const context = useAccountContext();
   const [drafts, setDrafts] = useState(null);
+  const [preparingIndex, setPreparingIndex] = useState(0);
   const [encodeProgress, setEncodeProgress] = useState(null);
   const unmountSignal = useRef(null);
 
@@ -24,6 +25,7 @@ export function useDrafts(conversationId, sources) {
       const prepared = [];
       // One at a time, because each photo is decoded at full size.
       for (const source of sources) {
+        setPreparingIndex(prepared.length);
         prepared.push(
           controller.signal.aborted ? { source } : await prepareDraft(adapters, source),
         );
@@ -62,5 +64,5 @@ export function useDrafts(conversationId, sources) {
     }
   }
 
-  return { drafts, encodeProgress, removeDraft, toggleDocumentMode, sendDraft };
+  return { drafts, preparingIndex, encodeProgress, removeDraft, toggleDocumentMode, sendDraft };
 }
