@@ -1,0 +1,3 @@
+export default `
+ALTER TABLE calls ADD COLUMN isSeen INTEGER NOT NULL DEFAULT 0;
+`;
