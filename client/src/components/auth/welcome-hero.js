@@ -12,6 +12,7 @@ import {
 import { Logo } from '../ui/artwork';
 import { DataChip } from '../ui/data-chip';
 import { Icon } from '../ui/icon';
+import { TAIL_CORNERS } from '../ui/tail-corners';
 import { Text } from '../ui/text';
 
 const MIN_WINDOW_HEIGHT = 740;
@@ -28,13 +29,13 @@ function CostSamples() {
       <View className="h-[156px] w-[156px] items-center justify-center rounded-full bg-surface">
         <Logo size={112} />
       </View>
-      <View className={`${BUBBLE} start-6 top-5 rounded-es-tail bg-surface`}>
+      <View className={`${BUBBLE} start-6 top-5 ${TAIL_CORNERS.bottomStart} bg-surface`}>
         <Text variant="small" weight="500">
           {t('welcome.sampleText')}
         </Text>
         <DataChip kind="download" byteCount={TEXT_MESSAGE_BYTES} />
       </View>
-      <View className={`${BUBBLE} end-6 top-[68px] rounded-ee-tail bg-bubble-outgoing`}>
+      <View className={`${BUBBLE} end-6 top-[68px] ${TAIL_CORNERS.bottomEnd} bg-bubble-outgoing`}>
         <View className="flex-row items-center gap-0.5">
           {WAVEFORM_HEIGHTS.map((height) => (
             <View
