@@ -2,23 +2,17 @@ import { randomBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import EventEmitter from 'eventemitter3';
 
+import { Authorization } from './authorization';
 import { startContext, stopContext } from './context';
-import {
-  deleteCredentials,
-  loadAuthorization,
-  loadKeyPair,
-  saveAuthorization,
-  saveKeyPair,
-} from './credentials';
+import { deleteCredentials, loadKeyPair, saveKeyPair } from './credentials';
 import { prepareAccountDeletion } from './deletion';
-import { renewToken, requestCode, revokeToken, verifyCode } from '../api/auth';
-import { deleteOwnAccount, updatePushToken } from '../api/users';
-import { DAY_MS, SECOND_MS } from '../constants/time';
+import { requestCode, revokeToken, verifyCode } from '../api/auth';
+import { deleteOwnAccount } from '../api/users';
+import { SECOND_MS } from '../constants/time';
 import { generateKeyPair } from '../crypto/keys';
 import { openDatabase } from '../db/database';
 import { getIdentity, insertIdentity } from '../db/identity';
 
-const TOKEN_RENEWAL_AGE_MS = 30 * DAY_MS;
 const SIGN_OUT_TIMEOUT_MS = 15 * SECOND_MS;
 const IDEMPOTENCY_KEY_BYTES = 18;
 
@@ -33,17 +27,19 @@ export class Account extends EventEmitter {
   context = null;
 
   #adapters;
+  #authorization;
   #getSettings;
   #http;
   #database = null;
   #erasure = null;
-  #hasRequestedDeletion = false;
+  /** 'requested', 'unconfirmed' after that request has failed, or null. */
+  #deletionState = null;
   #pendingSignIn = null;
-  #authorization = {};
 
   constructor({ adapters, getSettings }) {
     super();
     this.#adapters = adapters;
+    this.#authorization = new Authorization(adapters);
     this.#getSettings = getSettings;
     this.#http = adapters.createHttpClient({
       apiUrl: adapters.apiUrl,
@@ -53,12 +49,12 @@ export class Account extends EventEmitter {
 
   /** Why the server signed this phone out: 'token_revoked', 'token_invalid' or null. */
   get refusalCode() {
-    return this.#authorization.refusalCode ?? null;
+    return this.#authorization.refusalCode;
   }
 
   async open() {
-    const { secureStore } = this.#adapters;
-    this.#database = await openDatabase(await this.#adapters.database.openDriver());
+    const { database, secureStore } = this.#adapters;
+    this.#database = await openDatabase(await database.openDriver());
     // The iOS keychain survives an uninstall, so only the database shows that an identity exists.
     const owner = await getIdentity(this.#database);
     if (!owner) return;
@@ -69,7 +65,7 @@ export class Account extends EventEmitter {
       return;
     }
     this.identity = { ...owner, keyPair };
-    this.#authorization = await loadAuthorization(secureStore);
+    await this.#authorization.loadState();
     if (this.#authorization.token) this.#startContext();
   }
 
@@ -95,7 +91,7 @@ export class Account extends EventEmitter {
     const { userId, token, displayName, avatarRef } = await verifyCode(this.#http, body);
     const isNewIdentity = this.identity?.userId !== userId;
     if (isNewIdentity) await this.#replaceIdentity({ userId, phoneE164, keyPair });
-    await this.#saveToken(token);
+    await this.#authorization.saveToken(token);
     this.#pendingSignIn = null;
     const isNewPhone = isNewIdentity && displayName !== null;
     this.emit('signedIn', { displayName, avatarRef, isNewPhone });
@@ -112,8 +108,13 @@ export class Account extends EventEmitter {
   /** Deletes the account on the server, and only then erases the user's data. */
   async deleteAccount() {
     await prepareAccountDeletion(this.context);
-    this.#hasRequestedDeletion = true;
-    await deleteOwnAccount(this.#http);
+    this.#deletionState = 'requested';
+    try {
+      await deleteOwnAccount(this.#http);
+    } catch (error) {
+      this.#deletionState = 'unconfirmed';
+      throw error;
+    }
     // The relay's refusal of the token can overtake the response.
     if (this.context) await this.#stopAndErase();
   }
@@ -140,7 +141,7 @@ export class Account extends EventEmitter {
   }
 
   #startContext() {
-    this.#hasRequestedDeletion = false;
+    this.#deletionState = null;
     this.context = startContext({
       adapters: this.#adapters,
       database: this.#database,
@@ -151,8 +152,10 @@ export class Account extends EventEmitter {
     });
     const { connection, tasks } = this.context;
     connection.on('connect', async () => {
-      await tasks.run(() => this.#renewOldToken());
-      await tasks.run(() => this.#registerPushToken());
+      // The relay has accepted the token, so the account still exists.
+      if (this.#deletionState === 'unconfirmed') this.#deletionState = null;
+      await tasks.run(() => this.#authorization.renewOldToken(this.#http));
+      await tasks.run(() => this.#authorization.uploadChangedPushToken(this.#http));
     });
     connection.on('unauthorized', (code) => tasks.run(() => this.#handleRefusedToken(code)));
     this.emit('change');
@@ -166,38 +169,15 @@ export class Account extends EventEmitter {
   }
 
   async #handleRefusedToken(refusalCode) {
-    if (this.#hasRequestedDeletion && refusalCode === 'token_invalid') {
+    if (this.#deletionState && refusalCode === 'token_invalid') {
       // The account is deleted, although the response has not arrived.
       await this.#stopAndErase();
       return;
     }
-    this.#authorization = { refusalCode };
+    // Not awaited first, so that no service runs without a token.
+    const pendingSave = this.#authorization.saveRefusal(refusalCode);
     this.#stopContext();
-    await saveAuthorization(this.#adapters.secureStore, this.#authorization);
-  }
-
-  async #renewOldToken() {
-    const authorization = this.#authorization;
-    const ageMs = Math.abs(this.#adapters.clock.now() - authorization.issuedAt);
-    if (ageMs < TOKEN_RENEWAL_AGE_MS) return;
-    const { token } = await renewToken(this.#http);
-    if (this.#authorization === authorization) await this.#saveToken(token);
-  }
-
-  /** Uploads a changed push token. It is stored with the token, because both are revoked together. */
-  async #registerPushToken() {
-    const authorization = this.#authorization;
-    const pushToken = await this.#adapters.push?.registerPush();
-    if (!pushToken || pushToken === authorization.pushToken) return;
-    await updatePushToken(this.#http, { pushToken });
-    if (this.#authorization !== authorization) return;
-    this.#authorization = { ...authorization, pushToken };
-    await saveAuthorization(this.#adapters.secureStore, this.#authorization);
-  }
-
-  async #saveToken(token) {
-    this.#authorization = { token, issuedAt: this.#adapters.clock.now() };
-    await saveAuthorization(this.#adapters.secureStore, this.#authorization);
+    await pendingSave;
   }
 
   async #replaceIdentity(identity) {
@@ -210,7 +190,7 @@ export class Account extends EventEmitter {
   async #eraseData() {
     const { database, secureStore } = this.#adapters;
     this.identity = null;
-    this.#authorization = {};
+    this.#authorization.clearState();
     await deleteCredentials(secureStore);
     await this.#database.close();
     // Before the database, whose identity makes `open` repeat an interrupted erasure.

@@ -24,6 +24,7 @@ export function saveAuthorization(secureStore, authorization) {
 }
 
 export async function deleteCredentials(secureStore) {
-  await secureStore.removeItem(AUTHORIZATION_ENTRY);
+  // The key goes first: its absence makes the next start finish an interrupted erasure.
   await secureStore.removeItem(SECRET_KEY_ENTRY);
+  await secureStore.removeItem(AUTHORIZATION_ENTRY);
 }

@@ -62,6 +62,9 @@ export function getPosterUri({ files, mediaCodec, temporaryFiles }, localPath) {
       await files.importFile(frameUri, posterPath);
       await temporaryFiles.deleteFile(frameUri);
     }
-    return files.getUri(posterPath);
+    if ((await files.getSize(localPath)) > 0) return files.getUri(posterPath);
+    // The video was erased meanwhile, so nothing else would erase its poster.
+    await files.deleteFile(posterPath);
+    return null;
   });
 }

@@ -1,4 +1,5 @@
-import { encodeVideo } from './video';
+import { encodeVideo, getPosterUri } from './video';
+import { MemoryFileStorage } from '../../../dev/headless/file-storage';
 
 const VIDEO = { uri: 'source', width: 1080, height: 1920, durationSec: 10 };
 
@@ -31,4 +32,17 @@ test('a video whose audio exceeds the estimate is encoded again within 500 kbps'
 
 test('a video that cannot meet the limit is refused', async () => {
   await expect(encodeWithAudio(1_400_000)).rejects.toThrow('video_too_large');
+});
+
+test('a video that is erased while its first frame is decoded leaves no poster', async () => {
+  const files = new MemoryFileStorage();
+  await files.writeBytes('clip.mp4', 0, new Uint8Array(8));
+  async function createVideoPoster() {
+    await files.deleteFile('clip.mp4');
+    await files.writeBytes('frame', 0, new Uint8Array(8));
+    return 'frame';
+  }
+  const adapters = { files, temporaryFiles: files, mediaCodec: { createVideoPoster } };
+  await getPosterUri(adapters, 'clip.mp4');
+  expect(files.listFiles()).toEqual([]);
 });
