@@ -13,13 +13,23 @@ import { RelayConnection } from '../sockets/relay-connection';
 import { attachUsage } from '../usage';
 import { meterRelayEngine } from '../usage/relay-traffic';
 
+/** The database outlives a context whose token is refused, so services do not subscribe to it. */
+function forwardDatabaseEvents({ database, events }) {
+  const handleChange = (tables) => events.emit('databaseChanged', tables);
+  const handleStorageError = () => events.emit('storageError');
+  database.on('change', handleChange).on('storageError', handleStorageError);
+  events.on('stop', () => {
+    database.off('change', handleChange).off('storageError', handleStorageError);
+  });
+}
+
 /**
  * Starts the services of a signed-in user and returns the `context` that holds them. Feature
  * modules take it as their first parameter, and release their resources on its 'stop' event.
  *
  * `events` also emits 'messageReceived' (message), 'keyChanged', 'sessionEstablished' and
- * 'accountDeleted' (peerId), 'networkChanged' (network), 'foregroundChanged' (isForeground) and
- * 'settingsChanged'.
+ * 'accountDeleted' (peerId), 'networkChanged' (network), 'foregroundChanged' (isForeground),
+ * 'databaseChanged' (the Set of written tables), 'storageError' and 'settingsChanged'.
  */
 export function startContext({ adapters, database, http, identity, getToken, getSettings }) {
   const { apiUrl, clock } = adapters;
@@ -36,6 +46,7 @@ export function startContext({ adapters, database, http, identity, getToken, get
     events: new EventEmitter(),
     tasks: new TaskRunner(adapters.reportError),
   };
+  forwardDatabaseEvents(context);
   context.directory = new Directory(context);
   attachUsage(context);
   attachMessaging(context);

@@ -2,6 +2,7 @@ import { ApiError } from '../api/http-client';
 import { SECOND_MS } from '../constants/time';
 import { listOutboxPeers } from '../db/outbox';
 import { leaveAllGroups } from '../messaging/groups/actions';
+import { sleep } from '../utils/clock';
 
 const DRAIN_TIMEOUT_MS = 20 * SECOND_MS;
 const DRAIN_POLL_INTERVAL_MS = 250;
@@ -9,7 +10,7 @@ const DRAIN_POLL_INTERVAL_MS = 250;
 async function waitForEmptyOutbox({ clock, database }) {
   for (let waitedMs = 0; waitedMs < DRAIN_TIMEOUT_MS; waitedMs += DRAIN_POLL_INTERVAL_MS) {
     if ((await listOutboxPeers(database)).length === 0) return;
-    await new Promise((resolve) => clock.setTimeout(resolve, DRAIN_POLL_INTERVAL_MS));
+    await sleep(clock, DRAIN_POLL_INTERVAL_MS);
   }
 }
 

@@ -1,6 +1,5 @@
-import { Mutex } from 'async-mutex';
-
 import { listUnreadConversations, markMessagesNotified } from '../db/unread-messages';
+import { coalesceRuns } from '../utils/coalesce-runs';
 
 const SOURCE_TABLES = ['messages', 'conversations', 'contacts'];
 
@@ -11,36 +10,26 @@ const SOURCE_TABLES = ['messages', 'conversations', 'contacts'];
 export class Notifier {
   #context;
   #describeNotification;
-  #mutex = new Mutex();
-  #queuedPass = null;
   /** `{ title, body }` by conversation id. The user may have dismissed some of them. */
   #shownContents = null;
   #isStopped = false;
 
   /** `describeNotification(conversation, settings)` returns `{ title, body }`. */
   constructor(context, describeNotification) {
-    const { database, events } = context;
+    const { events } = context;
     this.#context = context;
     this.#describeNotification = describeNotification;
-    const handleChange = (tables) => {
+    events.on('databaseChanged', (tables) => {
       if (SOURCE_TABLES.some((table) => tables.has(table))) this.refreshNotifications();
-    };
-    database.on('change', handleChange);
-    events.on('settingsChanged', () => this.refreshNotifications());
-    events.on('stop', () => {
-      this.#isStopped = true;
-      database.off('change', handleChange);
     });
+    events.on('settingsChanged', () => this.refreshNotifications());
+    events.on('stop', () => (this.#isStopped = true));
   }
 
-  /** Resolves when the notifications match the database. Calls during a pass share the next one. */
-  refreshNotifications() {
-    this.#queuedPass ??= this.#mutex.runExclusive(() => {
-      this.#queuedPass = null;
-      return this.#context.tasks.run(() => this.#reconcileNotifications());
-    });
-    return this.#queuedPass;
-  }
+  /** Resolves when the notifications match the database. */
+  refreshNotifications = coalesceRuns(() =>
+    this.#context.tasks.run(() => this.#reconcileNotifications()),
+  );
 
   async #reconcileNotifications() {
     const { database } = this.#context;

@@ -3,6 +3,7 @@
 //                  that await the upload; then 'uploading', 'stopped' or 'done'.
 //   downloadState: 'none' while the auto-download rules decide; 'downloading' or 'cancelled' by
 //                  the user's choice; 'failed'; 'expired'; 'done' while the file is on this phone.
+import { parseMessageRow } from './messages';
 
 const SELECT_WITH_MESSAGE = `SELECT attachments.*, conversationId, senderId, kind
   FROM attachments JOIN messages ON id = messageId`;
@@ -80,7 +81,7 @@ export async function listSharedMedia(db, conversationId, kinds) {
      ORDER BY sortKey, messages.rowid`,
     [conversationId, JSON.stringify(kinds)],
   );
-  return rows.map((row) => ({ ...row, details: JSON.parse(row.details) }));
+  return rows.map(parseMessageRow);
 }
 
 /** Returns `{ conversationId, fileCount, sizeBytes }` for the stored files, largest first. */

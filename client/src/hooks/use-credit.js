@@ -1,20 +1,13 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo } from 'react';
 
+import { useEmitterSelector } from './use-emitter-selector';
 import { useRequest } from './use-request';
 import { useAccountContext } from './use-runtime';
 import { fetchRate } from '../api/pstn';
 
 /** Returns the CreditAccount's snapshot without using data. `credit` is null until it is loaded. */
 export function useCachedCredit() {
-  const { creditAccount } = useAccountContext();
-  const subscribe = useCallback(
-    (listener) => {
-      creditAccount.on('change', listener);
-      return () => creditAccount.off('change', listener);
-    },
-    [creditAccount],
-  );
-  return useSyncExternalStore(subscribe, () => creditAccount.snapshot);
+  return useEmitterSelector(useAccountContext().creditAccount, ({ snapshot }) => snapshot);
 }
 
 /** As useCachedCredit, but refreshes the credit on mount, and adds `error` and `retry`. */

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAccountContext } from './use-runtime';
+import { coalesceRuns } from '../utils/coalesce-runs';
 
 /**
  * Returns `{ data, error }` from `query(database)`, which runs again after each commit to one of
@@ -12,24 +13,14 @@ export function useLiveQuery(query, tables) {
 
   useEffect(() => {
     let isSubscribed = true;
-    let isRunning = false;
-    let isStale = false;
-
-    // Commits that arrive during a run share one further run.
-    async function refreshResult() {
-      isStale = true;
-      if (isRunning) return;
-      isRunning = true;
-      while (isStale && isSubscribed) {
-        isStale = false;
-        const nextResult = await query(database).then(
-          (data) => ({ data }),
-          (error) => ({ error }),
-        );
-        if (isSubscribed) setResult(nextResult);
-      }
-      isRunning = false;
-    }
+    const refreshResult = coalesceRuns(async () => {
+      if (!isSubscribed) return;
+      const nextResult = await query(database).then(
+        (data) => ({ data }),
+        (error) => ({ error }),
+      );
+      if (isSubscribed) setResult(nextResult);
+    });
 
     function handleChange(changedTables) {
       if (tables.some((table) => changedTables.has(table))) refreshResult();

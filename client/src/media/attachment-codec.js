@@ -9,10 +9,7 @@ import {
 import { isMimeType } from './file-types';
 import { SECOND_MS } from '../constants/time';
 import { assertField, isUnsignedInteger } from '../messaging/item-codec';
-
-function hasByteLength(value, byteLength) {
-  return value instanceof Uint8Array && value.length === byteLength;
-}
+import { hasByteLength } from '../utils/bytes';
 
 export function encodeAttachment({ blobKey, encKey, sha256, sizeBytes, mime, expiresAt }, sentAt) {
   const lifetimeSeconds = Math.max(0, Math.floor((expiresAt - sentAt) / SECOND_MS));

@@ -26,16 +26,13 @@ export function watchBlobExpiry({ clock, connection, database, events, tasks }) 
     });
   }
 
-  function handleDatabaseChange(tables) {
-    if (tables.has('attachments') && tables.has('outbox')) checkCopies();
-  }
-
   // Timers stop while the app is suspended, and every delivery after that follows a connect.
   connection.on('connect', checkCopies);
-  database.on('change', handleDatabaseChange);
+  events.on('databaseChanged', (tables) => {
+    if (tables.has('attachments') && tables.has('outbox')) checkCopies();
+  });
   events.on('stop', () => {
     isStopped = true;
     clock.clearTimeout(timer);
-    database.off('change', handleDatabaseChange);
   });
 }

@@ -1,7 +1,7 @@
 export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
 
 /** Appended to a `localPath`, these name the files that are erased together with it. */
-export const DERIVED_FILE_SUFFIXES = { partialChunk: '.part', poster: '.jpg', iosAudio: '.caf' };
+export const DERIVED_FILE_SUFFIXES = { partialChunk: '.part', poster: '.jpg' };
 
 const MIME_TYPE_PATTERN = /^[\w.+-]{1,30}\/[\w.+-]{1,100}$/;
 

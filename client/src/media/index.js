@@ -21,7 +21,8 @@ export function attachMedia(context) {
     }
   }
 
-  database.on('change', handleDatabaseChange);
+  events.on('databaseChanged', handleDatabaseChange);
+  events.on('settingsChanged', () => transfers.refreshTransfers());
   connection.on('connect', () => transfers.skipBackoffs());
   calls.on('change', () => transfers.updatePause({ isInCall: calls.isInProgress }));
   events.on('networkChanged', ({ type, isConnected }) => {
@@ -30,9 +31,6 @@ export function attachMedia(context) {
     networkType = type;
     transfers.refreshTransfers();
   });
-  events.on('stop', () => {
-    database.off('change', handleDatabaseChange);
-    transfers.stop();
-  });
+  events.on('stop', () => transfers.stop());
   watchBlobExpiry(context);
 }

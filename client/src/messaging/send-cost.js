@@ -3,7 +3,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { readAudience } from './addressing';
 import { MAX_SESSION_AGE_MS } from './constants';
-import { countOutboundSessions } from '../db/outbound-sessions';
+import { countOutboundSessions } from '../db/sessions';
 
 // The frame that carries the copies, and the relay's ack.
 const SEND_BYTES = 250;

@@ -2,11 +2,11 @@ import { accountChanged, dataErased } from './account-slice';
 import { profileChanged } from './profile-slice';
 import { connectionChanged, storageErrorChanged } from './status-slice';
 
-function bindContext({ connection, database }, dispatch) {
+function bindContext({ connection, events }, dispatch) {
   const publishConnection = () => dispatch(connectionChanged(connection.status));
   connection.on('status', publishConnection);
-  database.on('storageError', () => dispatch(storageErrorChanged(true)));
-  database.on('change', (tables) => {
+  events.on('storageError', () => dispatch(storageErrorChanged(true)));
+  events.on('databaseChanged', (tables) => {
     if (tables.has('conversations')) dispatch(storageErrorChanged(false));
   });
   publishConnection();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { accountSlice, dataErased } from './account-slice';
@@ -32,7 +32,7 @@ export async function createPersistedStore() {
   const store = configureStore({
     reducer: persistReducer(PERSIST_CONFIG, reduceRoot),
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+      getDefaultMiddleware({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }),
   });
   return new Promise((resolve) => {
     const persistor = persistStore(store, null, () => resolve({ store, persistor }));

@@ -5,7 +5,11 @@ export const systemClock = {
   clearTimeout: (timer) => clearTimeout(timer),
 };
 
+export function sleep(clock, delayMs) {
+  return new Promise((resolve) => clock.setTimeout(resolve, delayMs));
+}
+
 /** Resolves in a later task, so that pending input and rendering run first. */
 export function yieldToEventLoop(clock) {
-  return new Promise((resolve) => clock.setTimeout(resolve, 0));
+  return sleep(clock, 0);
 }

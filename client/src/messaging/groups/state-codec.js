@@ -9,12 +9,9 @@ import { base64, base64url } from '@scure/base';
 
 import { GROUP_ID_LENGTH, MAX_GROUP_MEMBERS, MAX_GROUP_VERSION, SALT_LENGTH } from './constants';
 import { isGroupTitle, listAdminIds, listMemberIds } from './group-state';
+import { hasByteLength } from '../../utils/bytes';
 import { USER_ID_LENGTH } from '../constants';
 import { assertField } from '../item-codec';
-
-function isBytes(value, length) {
-  return value instanceof Uint8Array && value.length === length;
-}
 
 export function isVersion(value) {
   return Number.isInteger(value) && value >= 0 && value <= MAX_GROUP_VERSION;
@@ -39,7 +36,7 @@ function decodeOptionalUserId(bytes) {
 }
 
 function decodeSalt(bytes) {
-  assertField(isBytes(bytes, SALT_LENGTH), 'salt');
+  assertField(hasByteLength(bytes, SALT_LENGTH), 'salt');
   return bytesToHex(bytes);
 }
 
@@ -49,7 +46,8 @@ export function encodeScope({ groupId, version }) {
 
 /** Returns `{ groupId, version }`, or null if `scope` does not name a group. */
 export function decodeScope(scope) {
-  const isValid = Array.isArray(scope) && isBytes(scope[0], GROUP_ID_LENGTH) && isVersion(scope[1]);
+  const isValid =
+    Array.isArray(scope) && hasByteLength(scope[0], GROUP_ID_LENGTH) && isVersion(scope[1]);
   return isValid ? { groupId: bytesToHex(scope[0]), version: scope[1] } : null;
 }
 
@@ -95,7 +93,7 @@ export function encodeState(state) {
 
 export function decodeState({ groupId, version }, [salt, title, author, removed, admins, runs]) {
   assertField(isGroupTitle(title), 'title');
-  assertField(isBytes(author, USER_ID_LENGTH), 'author');
+  assertField(hasByteLength(author, USER_ID_LENGTH), 'author');
   return {
     groupId,
     version,
