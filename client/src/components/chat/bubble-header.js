@@ -18,7 +18,7 @@ function ForwardedLabel({ color }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-1 px-2 pt-1">
-      <Icon as={Forward} isDirectional color={color} size={13} />
+      <Icon as={Forward} color={color} size={13} />
       <Text variant="caption" color={color}>
         {t('conversation.forwarded')}
       </Text>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { BubbleHeader, isReplyOrForward } from './bubble-header';
+import { TAIL_CORNERS } from '../ui/tail-corners';
 
 const APPEARANCES = {
   incoming: { fill: 'bg-bubble-incoming', textColor: 'text', tone: 'surface' },
@@ -28,8 +29,8 @@ export function Bubble({
   children,
 }) {
   const corners = isOutgoing(message)
-    ? `rounded-ee-tail ${isContinuation ? 'rounded-se-tail' : ''}`
-    : `rounded-es-tail ${isContinuation ? 'rounded-ss-tail' : ''}`;
+    ? `${TAIL_CORNERS.bottomEnd} ${isContinuation ? TAIL_CORNERS.topEnd : ''}`
+    : `${TAIL_CORNERS.bottomStart} ${isContinuation ? TAIL_CORNERS.topStart : ''}`;
   const { fill, tone } = getBubbleAppearance(message);
   const frame = `max-w-[80%] shrink rounded-card ${widthClassName} ${corners} ${fill}`;
   const sender = isContinuation ? null : message.sender;

@@ -1,25 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { EntryMotion } from './entry-motion';
 import { MessageRow } from './message-row';
 import { buildMessageRows } from './message-rows';
 import { ScrollToLatestButton } from './scroll-to-latest-button';
+import { END_THRESHOLD, useListEnd } from '../../hooks/use-list-end';
 import { useNewMessageIds, useUnseenCount } from '../../hooks/use-new-messages';
 import { useAccountContext } from '../../hooks/use-runtime';
 
-// Within this fraction of its height from the end, the list follows new messages.
-const END_THRESHOLD = 0.2;
 const ANCHORING = { startRenderingFromBottom: true };
 const AUTOSCROLL_ANCHORING = { ...ANCHORING, autoscrollToBottomThreshold: END_THRESHOLD };
 const CONTENT_STYLE = { paddingBottom: 10 };
-
-function isNearEnd(list) {
-  const { height } = list.getWindowSize();
-  const visibleEnd = list.getAbsoluteLastScrollOffset() + height;
-  return list.getChildContainerDimensions().height - visibleEnd <= END_THRESHOLD * height;
-}
 
 /** Renders the loaded page of `history`. `navigation` is its result of useMessageNavigation. */
 export function MessageScroller({ conversation, unreadSummary, history, navigation }) {
@@ -28,7 +21,7 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
   const { listRef, highlightedId, scrollToLatest } = navigation;
   const { unseenCount, markSeen } = useUnseenCount(conversation.id, unreadSummary.readPosition);
   const newMessageIds = useNewMessageIds(conversation.id);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { isAtEnd, recordOffset, resumeAutoscroll } = useListEnd(listRef, history.page);
   const rows = useMemo(
     () => buildMessageRows(messages, clock.now(), unreadSummary),
     [messages, clock, unreadSummary],
@@ -51,7 +44,7 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
   function recordScrollPosition() {
     const list = listRef.current;
     if (!list) return;
-    setIsAtEnd(isNearEnd(list));
+    recordOffset();
     const lastVisibleMessage = messages[list.computeVisibleIndices().endIndex];
     if (lastVisibleMessage) markSeen(lastVisibleMessage);
   }
@@ -69,6 +62,7 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
         maintainVisibleContentPosition={hasNewerMessages ? ANCHORING : AUTOSCROLL_ANCHORING}
         onLoad={recordScrollPosition}
         onScroll={recordScrollPosition}
+        onContentSizeChange={resumeAutoscroll}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={1}
         onEndReached={history.loadNewerMessages}
@@ -76,9 +70,7 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
       />
-      {(hasNewerMessages || !isAtEnd) && (
-        <ScrollToLatestButton unseenCount={unseenCount} onPress={scrollToLatest} />
-      )}
+      {!isAtEnd && <ScrollToLatestButton unseenCount={unseenCount} onPress={scrollToLatest} />}
     </View>
   );
 }

@@ -67,7 +67,7 @@ export function MessageGestures({ canReply, onReply, onLongPress, children }) {
     <GestureDetector gesture={Gesture.Race(swipe, longPress)} touchAction="pan-y">
       <View collapsable={false}>
         <Animated.View style={[ICON_STYLE, iconStyle]}>
-          <Icon as={Reply} isDirectional color="text-muted" />
+          <Icon as={Reply} color="text-muted" />
         </Animated.View>
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>

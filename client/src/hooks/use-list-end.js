@@ -1,0 +1,35 @@
+import { useRef, useState } from 'react';
+
+/** Within this fraction of its height from the end, the list follows new messages. */
+export const END_THRESHOLD = 0.2;
+
+/**
+ * Tracks whether the FlashList of `page` `isAtEnd`. FlashList's autoscroll stops following if more
+ * messages arrive during its animation, so `resumeAutoscroll` continues until a scroll upwards.
+ */
+export function useListEnd(listRef, { key, messages, hasNewerMessages }) {
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const lastScroll = useRef(null);
+  const lastMessageId = useRef(null);
+  const isFollowing = () => lastScroll.current?.key === key && lastScroll.current.isFollowing;
+
+  function recordOffset() {
+    const list = listRef.current;
+    const offset = list.getAbsoluteLastScrollOffset();
+    const { height } = list.getWindowSize();
+    const endDistance = list.getChildContainerDimensions().height - offset - height;
+    const isNearEnd = endDistance <= END_THRESHOLD * height && !hasNewerMessages;
+    const isCatchingUp = isFollowing() && offset >= lastScroll.current.offset;
+    lastScroll.current = { key, offset, isFollowing: isNearEnd || isCatchingUp };
+    setIsAtEnd(isNearEnd);
+  }
+
+  function resumeAutoscroll() {
+    const { id } = messages.at(-1);
+    if (id === lastMessageId.current) return;
+    lastMessageId.current = id;
+    if (isFollowing()) listRef.current?.getNativeScrollRef().scrollToEnd();
+  }
+
+  return { isAtEnd, recordOffset, resumeAutoscroll };
+}
