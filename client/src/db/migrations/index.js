@@ -8,6 +8,7 @@ import createUsage from './007-usage';
 import createMessageActions from './008-message-actions';
 import createSearch from './009-search';
 import createNotifications from './010-notifications';
+import addSeenCalls from './011-seen-calls';
 
 // `PRAGMA user_version` counts the applied entries. Append only; never edit a released one.
 export const MIGRATIONS = [
@@ -21,4 +22,5 @@ export const MIGRATIONS = [
   createMessageActions,
   createSearch,
   createNotifications,
+  addSeenCalls,
 ];
