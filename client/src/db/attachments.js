@@ -105,6 +105,16 @@ export function listClearableAttachments(db, conversationId) {
   );
 }
 
+/** Returns the attachments that may have left a partial file, of one or all conversations. */
+export function listStoppedDownloads(db, conversationId) {
+  return db.getAll(
+    `${SELECT_WITH_MESSAGE}
+     WHERE downloadState IN ('cancelled', 'failed')
+       AND conversationId = COALESCE(?, conversationId)`,
+    [conversationId],
+  );
+}
+
 /** Its transfer stops and its file is erased, as when the message itself is deleted. */
 export function deleteAttachment(db, messageId) {
   return db.run('DELETE FROM attachments WHERE messageId = ?', [messageId]);

@@ -11,7 +11,7 @@ export function attachMedia(context) {
 
   function handleDatabaseChange(tables) {
     // Accepting a stranger allows their auto-downloads.
-    if (tables.has('attachments') || tables.has('contacts')) {
+    if (['attachments', 'discardedFiles', 'contacts'].some((table) => tables.has(table))) {
       transfers.refreshTransfers();
     } else if (tables.has('messages') || tables.has('conversations')) {
       // A deletion that cascades to attachments is not listed in `tables`.

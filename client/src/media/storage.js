@@ -1,5 +1,9 @@
 import { DERIVED_FILE_SUFFIXES } from './file-types';
-import { listClearableAttachments, updateAttachment } from '../db/attachments';
+import {
+  listClearableAttachments,
+  listStoppedDownloads,
+  updateAttachment,
+} from '../db/attachments';
 import { deleteDiscardedFiles, insertDiscardedFile } from '../db/discarded-files';
 
 /** Erases discarded files and the files derived from them. No transfer may be writing to them. */
@@ -22,6 +26,9 @@ export function clearMedia({ database }, conversationId = null) {
     const attachments = await listClearableAttachments(tx, conversationId);
     for (const { messageId, localPath } of attachments) {
       await updateAttachment(tx, messageId, { downloadState: 'expired' });
+      await insertDiscardedFile(tx, localPath);
+    }
+    for (const { localPath } of await listStoppedDownloads(tx, conversationId)) {
       await insertDiscardedFile(tx, localPath);
     }
     return attachments.reduce((total, { sizeBytes }) => total + sizeBytes, 0);

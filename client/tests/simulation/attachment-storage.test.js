@@ -2,21 +2,28 @@ import { LARGE_FILE, setUpAttachmentPhones, SMALL_FILE } from './attachment-phon
 import { exchangeText } from './two-phones';
 import { readLatestFile } from '../../../dev/testing/attachments';
 import { listSharedMedia, listStorageUsage } from '../../src/db/attachments';
+import { cancelDownload } from '../../src/media/download';
 import { forwardAttachment } from '../../src/media/send-attachment';
 import { clearMedia } from '../../src/media/storage';
+import { deleteMessageLocally } from '../../src/messaging/actions/deletions';
 
 const fixture = setUpAttachmentPhones();
 
 beforeEach(() => fixture.deliverFile(SMALL_FILE));
 
-test('storage use and shared media count only stored files', async () => {
-  const { database } = fixture.bob.context;
-  const conversationId = fixture.alice.userId;
-  await fixture.deliverFile(LARGE_FILE);
-  expect(await listStorageUsage(database)).toEqual([
-    { conversationId, fileCount: 1, sizeBytes: SMALL_FILE.length },
-  ]);
-  expect(await listSharedMedia(database, conversationId, ['document'])).toHaveLength(1);
+describe('a file that is not downloaded', () => {
+  beforeEach(() => fixture.deliverFile(LARGE_FILE));
+
+  test('does not count as storage use', async () => {
+    expect(await listStorageUsage(fixture.bob.context.database)).toEqual([
+      { conversationId: fixture.alice.userId, fileCount: 1, sizeBytes: SMALL_FILE.length },
+    ]);
+  });
+
+  test('is not among the shared media', async () => {
+    const { alice, bob } = fixture;
+    expect(await listSharedMedia(bob.context.database, alice.userId, ['document'])).toHaveLength(1);
+  });
 });
 
 test('clearing media keeps a file that is still to be delivered', async () => {
@@ -28,13 +35,37 @@ test('clearing media keeps a file that is still to be delivered', async () => {
   expect(alice.adapters.files.listFiles()).toEqual([`${undelivered.id}.bin`]);
 });
 
+describe('clearing media after a cancelled download', () => {
+  beforeEach(async () => {
+    const { simulation, bob } = fixture;
+    await clearMedia(bob.context);
+    await fixture.deliverFile(LARGE_FILE);
+    await fixture.tapDownload();
+    await fixture.advanceUntilHalfway('downloadedBytes');
+    await cancelDownload(bob.context, (await fixture.getReceivedAttachment()).messageId);
+    await simulation.advanceTime();
+    await clearMedia(bob.context);
+    await simulation.advanceTime();
+  });
+
+  test('erases the received part', () => {
+    expect(fixture.bob.adapters.files.listFiles()).toEqual([]);
+  });
+
+  test('leaves the file downloadable', async () => {
+    await fixture.tapDownload();
+    await fixture.simulation.advanceTime();
+    expect(await fixture.hasReceivedFile(LARGE_FILE)).toBe(true);
+  });
+});
+
 test('a forwarded file outlives the original message', async () => {
   const { simulation, alice, bob } = fixture;
   const carol = await simulation.createPhone('Carol');
   await exchangeText(simulation, carol, bob, 'Hello');
   const original = (await bob.listMessages(alice.userId)).at(-1);
   await forwardAttachment(bob.context, original, carol.userId);
-  await bob.context.database.run('DELETE FROM messages WHERE id = ?', [original.id]);
+  await deleteMessageLocally(bob.context, original.id);
   await simulation.advanceTime();
   expect((await readLatestFile(carol, bob.userId)).equals(SMALL_FILE)).toBe(true);
 });
