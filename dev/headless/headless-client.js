@@ -82,6 +82,11 @@ export class HeadlessClient {
     return messages.filter(({ kind }) => kind === 'text').map(({ body }) => body);
   }
 
+  async listReceivedTexts(peerId) {
+    const messages = await this.listMessages(peerId);
+    return messages.filter(({ senderId }) => senderId === peerId).map(({ body }) => body);
+  }
+
   /** Returns the statuses of the conversation's outgoing messages. */
   async listStatuses(conversationId) {
     return (await this.listMessages(conversationId)).map(({ status }) => status).filter(Boolean);

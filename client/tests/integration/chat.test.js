@@ -1,5 +1,5 @@
 import { setUpServer } from './real-server';
-import { waitUntil } from '../../../dev/testing/wait-until';
+import { waitForStatus } from '../../../dev/testing/receipts';
 import { retryMessage } from '../../src/messaging/outgoing-messages';
 
 const fixture = setUpServer();
@@ -11,15 +11,9 @@ beforeEach(async () => {
   bob = await fixture.server.createClient('Bob');
 });
 
-function waitForStatus(expectedStatus) {
-  return waitUntil(async () =>
-    (await alice.listStatuses(bob.userId)).every((status) => status === expectedStatus),
-  );
-}
-
 test('a first text shows the name that its sender chose', async () => {
   await alice.sendText(bob.userId, 'Hello');
-  await waitForStatus('delivered');
+  await waitForStatus(alice, bob, 'delivered');
   expect(await bob.listConversations()).toMatchObject([
     { displayName: 'Alice', lastMessage: { body: 'Hello' } },
   ]);
@@ -30,7 +24,7 @@ test.each([
   ['SQL and markup', `'); DROP TABLE messages; -- <b>{{name}}</b> %s 👨‍👩‍👧‍👦`],
 ])('a text of %s arrives unchanged', async (_, text) => {
   await alice.sendText(bob.userId, text);
-  await waitForStatus('delivered');
+  await waitForStatus(alice, bob, 'delivered');
   expect(await bob.listTexts(alice.userId)).toEqual([text]);
 });
 
@@ -38,19 +32,19 @@ test('200 texts wait for an offline recipient and arrive in order', async () => 
   const texts = Array.from({ length: 200 }, (_, index) => `Text number ${index}`);
   bob.setOnline(false);
   for (const text of texts) await alice.sendText(bob.userId, text);
-  await waitForStatus('sent');
+  await waitForStatus(alice, bob, 'sent');
   bob.setOnline(true);
-  await waitForStatus('delivered');
+  await waitForStatus(alice, bob, 'delivered');
   expect(await bob.listTexts(alice.userId)).toEqual(texts);
 });
 
 test('Retry delivers a message that failed on a reinstall', async () => {
   bob.setOnline(false);
   const message = await alice.sendText(bob.userId, 'Hello');
-  await waitForStatus('sent');
+  await waitForStatus(alice, bob, 'sent');
   const newPhone = await fixture.server.createClient('Bob', { phoneE164: bob.phoneE164 });
-  await waitForStatus('failed');
+  await waitForStatus(alice, bob, 'failed');
   await retryMessage(alice.context, message.id);
-  await waitForStatus('delivered');
+  await waitForStatus(alice, bob, 'delivered');
   expect(await newPhone.listTexts(alice.userId)).toEqual(['Hello']);
 });

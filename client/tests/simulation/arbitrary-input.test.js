@@ -1,6 +1,8 @@
 import { encode } from '@msgpack/msgpack';
 import fc from 'fast-check';
 
+import { getPropertyOptions } from './property-runs';
+import { enqueueRawItems } from './raw-items';
 import { exchangeText, setUpTwoPhones } from './two-phones';
 import { decodeSignal } from '../../src/calls/signal-codec';
 import { EnvelopeType } from '../../src/crypto/envelope';
@@ -10,8 +12,7 @@ import { createGroup } from '../../src/messaging/groups/actions';
 import { encodeScope } from '../../src/messaging/groups/state-codec';
 import { decodeItems, decodeReceipt } from '../../src/messaging/item-codec';
 
-const SEED = Number(process.env.PROPERTY_SEED ?? 20270108);
-const RUN_COUNT = Number(process.env.PROPERTY_RUNS ?? 100);
+const PROPERTY_OPTIONS = getPropertyOptions(100);
 const ENVELOPE_EVENTS = [
   'msg:send',
   'msg:read',
@@ -82,7 +83,7 @@ describe.each([
     const property = fc.property(plaintext, (bytes) => {
       expect(() => decodePlaintext(bytes, 0)).not.toThrow();
     });
-    fc.assert(property, { seed: SEED, numRuns: 10 * RUN_COUNT });
+    fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 10 * PROPERTY_OPTIONS.numRuns });
   });
 
   test('does not allocate the 500 million elements that nested array headers declare', () => {
@@ -105,12 +106,11 @@ test('arbitrary envelopes cause no error and do not stop the stream', async () =
     }
     await expectTextToArrive('After');
   });
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true });
+  await fc.assert(property, { ...PROPERTY_OPTIONS, endOnFailure: true });
 });
 
 test("a peer's arbitrary items cause no error and do not stop the stream", async () => {
   const { simulation, alice, bob } = fixture;
-  const { database, outbox } = alice.context;
   const groupId = await simulation.advanceUntilSettled(
     createGroup(alice.context, { title: 'Group', memberIds: [bob.userId] }),
   );
@@ -121,12 +121,8 @@ test("a peer's arbitrary items cause no error and do not stop the stream", async
     fields,
   });
   const property = fc.asyncProperty(generateBatch(item), async (batch) => {
-    await database.runInTransaction(async (tx) => {
-      for (const content of batch) {
-        await outbox.enqueueItem(tx, bob.userId, { ...content, conversationId: bob.userId });
-      }
-    });
+    await enqueueRawItems(alice, bob, batch);
     await expectTextToArrive('After');
   });
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true });
+  await fc.assert(property, { ...PROPERTY_OPTIONS, endOnFailure: true });
 });

@@ -1,12 +1,12 @@
 import { LARGE_FILE, setUpAttachmentPhones, SMALL_FILE } from './attachment-phones';
+import { changeSettings } from './background-phones';
+import { CELLULAR, WIFI } from './usage';
 import { DAY_MS } from '../../src/constants/time';
 import { updateAttachment } from '../../src/db/attachments';
 import { ENCRYPTED_CHUNK_BYTES, getBlobSize } from '../../src/media/chunks';
 import { cancelDownload } from '../../src/media/download';
 
-const WIFI = { isConnected: true, type: 'wifi', isExpensive: false };
 const HOTSPOT = { ...WIFI, isExpensive: true };
-const CELLULAR = { ...HOTSPOT, type: 'cellular' };
 
 const fixture = setUpAttachmentPhones();
 
@@ -45,15 +45,14 @@ describe('auto-download', () => {
   });
 
   test('waits for an answer on Wi-Fi of unknown cost', async () => {
-    const { adapters, context, settings } = fixture.bob;
+    const { adapters, context } = fixture.bob;
     adapters.network.setValue({ ...WIFI, isCostUnknown: true });
     await fixture.deliverFile(SMALL_FILE);
     expect([context.transfers.needsWifiChoice, fixture.getBlobs().downloadedBytes]).toEqual([
       true,
       0,
     ]);
-    settings.treatWifiAsMetered = false;
-    context.transfers.refreshTransfers();
+    changeSettings(fixture.bob, { treatWifiAsMetered: false });
     await expectDownloadState('done');
   });
 

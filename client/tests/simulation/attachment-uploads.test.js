@@ -8,9 +8,13 @@ import { retryMessage } from '../../src/messaging/outgoing-messages';
 
 const fixture = setUpAttachmentPhones();
 
-test('a file arrives intact, and its confirmation deletes the blob', async () => {
+test('a file arrives intact', async () => {
   await fixture.deliverFile(SMALL_FILE);
   expect(await fixture.hasReceivedFile(SMALL_FILE)).toBe(true);
+});
+
+test('the confirmation of a delivered file deletes its blob', async () => {
+  await fixture.deliverFile(SMALL_FILE);
   expect(await fixture.getSentMessage()).toMatchObject({ status: 'delivered' });
   expect(fixture.getBlobs().entries.size).toBe(0);
 });

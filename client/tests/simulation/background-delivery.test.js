@@ -136,10 +136,16 @@ describe('with push', () => {
     expect(isConnected(bob)).toBe(true);
   });
 
-  test('a message wakes the phone, which notifies and disconnects', async () => {
+  test('a message wakes the phone, which notifies', async () => {
     await suspendPhone(bob);
     await exchangeText(simulation, alice, bob, 'one');
     expect(await listNotificationTexts(bob)).toEqual([['Alice', 'one']]);
+  });
+
+  test('a woken phone disconnects after the exchange', async () => {
+    await suspendPhone(bob);
+    await exchangeText(simulation, alice, bob, 'one');
+    expect(await bob.listTexts(alice.userId)).toEqual(['one']);
     expect(isConnected(bob)).toBe(false);
   });
 

@@ -1,4 +1,5 @@
 import { LARGE_FILE, setUpAttachmentPhones, SMALL_FILE } from './attachment-phones';
+import { setForeground } from './background-phones';
 import {
   establishCall,
   getCall,
@@ -100,9 +101,9 @@ describe("when the recipient's budget is exhausted", () => {
 
   test('the renewal ends the enforcement', () => {
     const { simulation, bob } = fixture;
-    bob.adapters.appState.setValue(false);
+    setForeground(bob, false);
     setPhoneDay(simulation, bob, '2027-02-01');
-    bob.adapters.appState.setValue(true);
+    setForeground(bob, true);
     expect(bob.context.budget.isEnforced).toBe(false);
   });
 

@@ -1,3 +1,5 @@
+import { setForeground } from './background-phones';
+import { enqueueRawItems } from './raw-items';
 import { advanceUntil, exchangeText, setUpTwoPhones } from './two-phones';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/constants/time';
 import { EnvelopeType, getEnvelopeType } from '../../src/crypto/envelope';
@@ -42,7 +44,7 @@ describe('status', () => {
   test('is not read while the open conversation is in the background', async () => {
     const { simulation, alice, bob } = fixture;
     bob.openConversation(alice.userId);
-    bob.adapters.appState.setValue(false);
+    setForeground(bob, false);
     await exchangeText(simulation, alice, bob, 'one');
     expect(await alice.listStatuses(bob.userId)).toEqual(['delivered']);
   });
@@ -161,7 +163,7 @@ test('a message behind an unanswered read position still sends a push', async ()
 test('a phone in the background sends no push', async () => {
   const { simulation, alice, bob } = fixture;
   bob.setOnline(false);
-  alice.adapters.appState.setValue(false);
+  setForeground(alice, false);
   await exchangeText(simulation, alice, bob, 'one');
   expect(simulation.server.relay.pushedUserIds).toEqual([]);
 });
@@ -177,10 +179,7 @@ test.each([
   ['a malformed', { kind: ItemKind.MESSAGE, fields: ['not a wireId', 7] }],
 ])('%s item leaves a placeholder and does not block the stream', async (_, item) => {
   const { simulation, alice, bob } = fixture;
-  const { database, outbox } = alice.context;
-  await database.runInTransaction((tx) =>
-    outbox.enqueueItem(tx, bob.userId, { ...item, conversationId: bob.userId }),
-  );
+  await enqueueRawItems(alice, bob, [item]);
   await exchangeText(simulation, alice, bob, 'one');
   expect(await bob.listMessages(alice.userId)).toMatchObject([
     { kind: 'unsupported' },

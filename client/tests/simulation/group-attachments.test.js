@@ -1,32 +1,29 @@
+import { randomBytes } from 'node:crypto';
+
 import { setUpGroup } from './group-phones';
+import {
+  getLatestAttachment,
+  readLatestFile,
+  sendDocument,
+} from '../../../dev/testing/attachments';
 import { DAY_MS } from '../../src/constants/time';
-import { getAttachment } from '../../src/db/attachments';
 import { listMessageDeliveries } from '../../src/db/deliveries';
 import { getBlobSize } from '../../src/media/chunks';
-import { sendAttachment } from '../../src/media/send-attachment';
+import { cancelUpload } from '../../src/media/upload';
+import { removeMember } from '../../src/messaging/groups/actions';
 import { retryMessage, sendMessage } from '../../src/messaging/outgoing-messages';
 
-const FILE_BYTES = Uint8Array.from({ length: 5000 }, (_, index) => index);
+const FILE_BYTES = randomBytes(5000);
 const BLOB_SIZE = getBlobSize({ sizeBytes: FILE_BYTES.length });
 
 const fixture = setUpGroup();
 
-async function sendDocument() {
-  const { simulation, alice, groupId } = fixture;
-  const message = await sendAttachment(alice.context, groupId, {
-    kind: 'document',
-    details: { fileName: 'route.pdf' },
-    mime: 'application/pdf',
-    bytes: FILE_BYTES,
-  });
-  await simulation.advanceTime();
-  return message;
-}
+const queueDocument = () => sendDocument(fixture.alice, fixture.groupId, { bytes: FILE_BYTES });
 
-async function readLatestFile(phone) {
-  const message = (await phone.listMessages(fixture.groupId)).at(-1);
-  const { localPath, sizeBytes } = await getAttachment(phone.context.database, message.id);
-  return new Uint8Array(await phone.adapters.files.readBytes(localPath, 0, sizeBytes));
+async function postDocument() {
+  const message = await queueDocument();
+  await fixture.simulation.advanceTime();
+  return message;
 }
 
 // Files download automatically in a group in which the user has written.
@@ -35,13 +32,20 @@ beforeEach(async () => {
   await fixture.postText(fixture.chloe, 'Hi');
 });
 
-test('an attachment is uploaded once, and deleted when every member has it', async () => {
-  const { simulation, ben, chloe } = fixture;
-  await sendDocument();
-  expect(await readLatestFile(ben)).toEqual(FILE_BYTES);
-  expect(await readLatestFile(chloe)).toEqual(FILE_BYTES);
+test('an attachment reaches every member from one upload', async () => {
+  const { simulation, ben, chloe, groupId } = fixture;
+  await postDocument();
+  for (const phone of [ben, chloe])
+    expect(await readLatestFile(phone, groupId)).toEqual(FILE_BYTES);
   expect(simulation.server.blobs.uploadedBytes).toBe(BLOB_SIZE);
-  expect(simulation.server.blobs.entries.size).toBe(0);
+});
+
+test('a blob is deleted when every member has its file', async () => {
+  await postDocument();
+  expect(fixture.simulation.server.blobs).toMatchObject({
+    uploadedBytes: BLOB_SIZE,
+    entries: new Map(),
+  });
 });
 
 test('a sticker reaches every member', async () => {
@@ -59,13 +63,19 @@ describe('when one member stays offline for 30 days', () => {
 
   beforeEach(async () => {
     fixture.chloe.setOnline(false);
-    message = await sendDocument();
+    message = await postDocument();
     await fixture.simulation.advanceTime(30 * DAY_MS);
   });
 
-  test('the attachment is uploaded once, and only their copy fails', async () => {
-    const { simulation, alice, groupId } = fixture;
+  test('the others receive the attachment from one upload', async () => {
+    const { simulation, ben, groupId } = fixture;
+    await fixture.connectPhones(fixture.chloe);
+    expect(await readLatestFile(ben, groupId)).toEqual(FILE_BYTES);
     expect(simulation.server.blobs.uploadedBytes).toBe(BLOB_SIZE);
+  });
+
+  test('only their copy fails', async () => {
+    const { alice, groupId } = fixture;
     expect(await alice.listStatuses(groupId)).toEqual(['delivered']);
     expect(await listMessageDeliveries(alice.context.database, message.id)).toMatchObject([
       { status: 'delivered' },
@@ -77,6 +87,17 @@ describe('when one member stays offline for 30 days', () => {
     const { alice, chloe } = fixture;
     await retryMessage(alice.context, message.id, chloe.userId);
     await fixture.connectPhones(chloe);
-    expect(await readLatestFile(chloe)).toEqual(FILE_BYTES);
+    expect(await readLatestFile(chloe, fixture.groupId)).toEqual(FILE_BYTES);
   });
+});
+
+test('a member who is removed before the upload completes gets no key', async () => {
+  const { simulation, alice, ben, chloe, groupId } = fixture;
+  const message = await queueDocument();
+  await cancelUpload(alice.context, message.id);
+  await fixture.runAction(alice, removeMember, chloe.userId);
+  await retryMessage(alice.context, message.id);
+  await simulation.advanceTime();
+  expect(await getLatestAttachment(ben, groupId)).not.toBeNull();
+  expect(await getLatestAttachment(chloe, groupId)).toBeNull();
 });

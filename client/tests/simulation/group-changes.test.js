@@ -1,4 +1,5 @@
 import { createOfflineUsers, setUpGroup } from './group-phones';
+import { enqueueRawItems } from './raw-items';
 import { listPendingChanges } from '../../src/db/pending-group-changes';
 import { ItemKind } from '../../src/messaging/constants';
 import {
@@ -12,12 +13,10 @@ import { encodeScope, encodeState } from '../../src/messaging/groups/state-codec
 
 const fixture = setUpGroup();
 
-/** Puts an item on the stream without the checks of the sender's app. */
 async function sendRawItem(sender, recipient, { kind, version, fields = [] }) {
   const { groupId, simulation } = fixture;
   const item = { kind, fields, conversationId: groupId, scope: encodeScope({ groupId, version }) };
-  const { database, outbox } = sender.context;
-  await database.runInTransaction((tx) => outbox.enqueueItem(tx, recipient.userId, item));
+  await enqueueRawItems(sender, recipient, [item]);
   await simulation.advanceTime();
 }
 

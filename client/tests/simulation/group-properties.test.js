@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { describeRoster } from './group-phones';
+import { disableReconnectJitter, getPropertyOptions } from './property-runs';
 import { Simulation } from '../../../dev/simulation/simulation';
 import { ApiError } from '../../src/api/http-client';
 import { HOUR_MS } from '../../src/constants/time';
@@ -17,8 +18,7 @@ import {
 import { GroupError } from '../../src/messaging/groups/errors';
 import { findMember, listMemberIds } from '../../src/messaging/groups/group-state';
 
-const SEED = Number(process.env.PROPERTY_SEED ?? 20270108);
-const RUN_COUNT = Number(process.env.PROPERTY_RUNS ?? 40);
+const RUN_COUNT = 40;
 const NAMES = ['Alice', 'Ben', 'Chloe', 'Diego', 'Esi'];
 // A refusal, a lost connection, and the closed database of an app that was killed.
 const EXPECTED_ERRORS = [GroupError, ApiError, StorageError];
@@ -92,9 +92,7 @@ async function expectEqualRosters(simulation, phones, groupId) {
   }
 }
 
-// Reconnect jitter is the only timing that does not come from the seed.
-beforeAll(() => jest.spyOn(Math, 'random').mockReturnValue(0.5));
-afterAll(() => jest.restoreAllMocks());
+disableReconnectJitter();
 
 test('every member ends with the same roster and an admin, and then traffic stops', async () => {
   const stepLists = fc.array(step, { minLength: 5, maxLength: 40, size: 'max' });
@@ -117,5 +115,5 @@ test('every member ends with the same roster and an admin, and then traffic stop
       await simulation.stop();
     }
   });
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+  await fc.assert(property, getPropertyOptions(RUN_COUNT));
 });

@@ -31,11 +31,17 @@ describe('when the recipient reinstalls while a message is undelivered', () => {
     expect(await newPhone.listTexts(fixture.alice.userId)).toEqual([]);
   });
 
-  test('Retry delivers the message and leaves the contact unverified', async () => {
-    const { simulation, alice, bob } = fixture;
+  test('Retry delivers the message', async () => {
+    const { simulation, alice } = fixture;
     await retryMessage(alice.context, message.id);
     await simulation.advanceTime();
     expect(await newPhone.listTexts(alice.userId)).toEqual(['undelivered']);
+  });
+
+  test('Retry leaves the contact unverified', async () => {
+    const { simulation, alice, bob } = fixture;
+    await retryMessage(alice.context, message.id);
+    await simulation.advanceTime();
     expect(await getContact(alice.context.database, bob.userId)).toMatchObject({ verifiedKey: 0 });
   });
 

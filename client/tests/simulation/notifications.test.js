@@ -7,6 +7,12 @@ import {
 import { startRinging } from './calls';
 import { advanceUntil, exchangeText, setUpTwoPhones } from './two-phones';
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
+import {
+  deleteMessageForEveryone,
+  deleteMessageLocally,
+} from '../../src/messaging/actions/deletions';
+import { editMessage } from '../../src/messaging/actions/edits';
+import { muteConversation } from '../../src/messaging/conversations/local-state';
 import { createGroup } from '../../src/messaging/groups/actions';
 
 const fixture = setUpTwoPhones();
@@ -26,8 +32,9 @@ async function restartRecipient() {
   await simulation.advanceTime(5 * MINUTE_MS);
 }
 
-async function runStatement(sql, parameters) {
-  await bob.context.database.run(sql, parameters);
+/** Calls `action(context, ...args)` on `phone`, and lets a minute pass. */
+async function runAction(phone, action, ...args) {
+  await action(phone.context, ...args);
   await simulation.advanceTime();
 }
 
@@ -72,7 +79,7 @@ test('reading clears a notification from before a restart', async () => {
 
 test('a muted conversation alerts only for messages that arrive after the mute', async () => {
   await receiveText('before');
-  await runStatement('UPDATE conversations SET mutedUntil = ?', [simulation.clock.now() + HOUR_MS]);
+  await runAction(bob, muteConversation, alice.userId, HOUR_MS);
   await receiveText('during');
   await simulation.advanceTime(HOUR_MS);
   await restartRecipient();
@@ -101,8 +108,8 @@ test('a message that was stored but not notified alerts at the next start', asyn
 });
 
 test('changed text updates the notification silently', async () => {
-  await receiveText('at 5');
-  await runStatement("UPDATE messages SET body = 'at 6'");
+  const { id } = await receiveText('at 5');
+  await runAction(alice, editMessage, id, 'at 6');
   expect(await listNotificationTexts(bob)).toEqual([['Alice', 'at 6']]);
   expect(notifications.alerts).toHaveLength(1);
 });
@@ -110,14 +117,21 @@ test('changed text updates the notification silently', async () => {
 test('deleted text leaves the notification', async () => {
   await receiveText('one');
   await receiveText('two');
-  await runStatement("DELETE FROM messages WHERE body = 'two'");
+  await runAction(bob, deleteMessageLocally, (await bob.listMessages(alice.userId))[1].id);
   expect(await listNotificationTexts(bob)).toEqual([['Alice', 'one']]);
 });
 
+test('text that its author deletes leaves the notification', async () => {
+  const { id } = await receiveText('secret');
+  expect(await listNotificationTexts(bob)).toEqual([['Alice', 'secret']]);
+  await runAction(alice, deleteMessageForEveryone, id);
+  expect((await listNotificationTexts(bob)).join()).not.toContain('secret');
+});
+
 test('changed text does not restore a dismissed notification', async () => {
-  await receiveText('at 5');
+  const { id } = await receiveText('at 5');
   await notifications.dismissNotification(alice.userId);
-  await runStatement("UPDATE messages SET body = 'at 6'");
+  await runAction(alice, editMessage, id, 'at 6');
   expect(await listNotificationTexts(bob)).toEqual([]);
 });
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { disableReconnectJitter, getPropertyOptions } from './property-runs';
 import { Simulation } from '../../../dev/simulation/simulation';
 import { HOUR_MS } from '../../src/constants/time';
 
-const SEED = Number(process.env.PROPERTY_SEED ?? 20270108);
-const RUN_COUNT = Number(process.env.PROPERTY_RUNS ?? 100);
+const RUN_COUNT = 100;
 const ENVELOPE_EVENTS = ['msg:send', 'msg:read', 'msg:deliver'];
 
 const ACTIONS = {
@@ -57,14 +57,7 @@ async function runScenario(simulation, roundTrips, steps) {
   return sides;
 }
 
-async function listReceivedTexts(recipient, sender) {
-  const messages = await recipient.listMessages(sender.userId);
-  return messages.filter(({ senderId }) => senderId === sender.userId).map(({ body }) => body);
-}
-
-// Reconnect jitter is the only timing that does not come from the seed.
-beforeAll(() => jest.spyOn(Math, 'random').mockReturnValue(0.5));
-afterAll(() => jest.restoreAllMocks());
+disableReconnectJitter();
 
 test('every text arrives once and in order, and then traffic stops', async () => {
   const steps = fc.array(step, { minLength: 5, maxLength: 50, size: 'max' });
@@ -72,7 +65,7 @@ test('every text arrives once and in order, and then traffic stops', async () =>
     const simulation = new Simulation();
     try {
       for (const { phone, peer, sentTexts } of await runScenario(simulation, ...scenario)) {
-        expect(await listReceivedTexts(peer, phone)).toEqual(sentTexts);
+        expect(await peer.listReceivedTexts(phone.userId)).toEqual(sentTexts);
         expect(await phone.listStatuses(peer.userId)).toEqual(
           sentTexts.map(() => expect.stringMatching(/delivered|read/)),
         );
@@ -84,5 +77,5 @@ test('every text arrives once and in order, and then traffic stops', async () =>
       await simulation.stop();
     }
   });
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+  await fc.assert(property, getPropertyOptions(RUN_COUNT));
 });

@@ -1,3 +1,4 @@
+import { setForeground } from './background-phones';
 import { setUpTwoPhones } from './two-phones';
 import { SimulatedAudio } from '../../../dev/simulation/simulated-audio';
 import { readToneRecording } from '../../../dev/testing/voice-notes';
@@ -51,7 +52,7 @@ describe('recording', () => {
   test.each([
     ['a call', startCall],
     ['an alarm', () => audio.interruptCapture()],
-    ['leaving the app', () => alice.adapters.appState.setValue(false)],
+    ['leaving the app', () => setForeground(alice, false)],
   ])('%s after 40 s leaves a draft of 40 s', async (description, interrupt) => {
     await recordFor(40_000);
     interrupt();
@@ -106,7 +107,7 @@ describe('recording', () => {
     await recordFor(0);
     expect(recorder.state.error.code).toBe('microphone_denied');
     audio.isPermissionGranted = true;
-    alice.adapters.appState.setValue(true);
+    setForeground(alice, true);
     await simulation.advanceTime(0);
     expect(recorder.state.error).toBeNull();
   });
