@@ -5,8 +5,8 @@ from datetime import timedelta
 from fastapi import APIRouter
 from sqlmodel import col, update
 
+from pipit.blobs.dependencies import BlobStorageDep
 from pipit.blobs.models import Blob
-from pipit.blobs.router import BlobStorageDep
 from pipit.blobs.service import delete_expired_blobs
 from pipit.dependencies import SessionDep
 

@@ -7,9 +7,15 @@ from pydantic import Field, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
-class DatabaseSettings(BaseSettings):
+def split_list_setting(value: str) -> list[str]:
+    return value.replace(",", " ").split()
+
+
+class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
+
+class DatabaseSettings(EnvironmentSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
 
 

@@ -89,3 +89,8 @@ async def open_socket(server_port):
     yield open_relay_socket
     for socket in sockets:
         socket.websocket.transport.abort()
+
+
+@pytest.fixture
+async def alice_socket(open_socket, alice):
+    return await open_socket(alice)

@@ -105,10 +105,13 @@ async def test_another_user_keeps_account_and_admin_role(client, session, alice,
     assert matching_tables == {"user_account", "group_revision"}
 
 
-async def test_socket_is_closed_and_token_is_refused(client, open_socket, alice):
-    socket = await open_socket(alice)
+async def test_socket_is_closed(client, alice, alice_socket):
     await delete_account(client, alice)
-    await socket.wait_for_close()
+    assert await alice_socket.wait_for_close() == (1000, "Closed by the server")
+
+
+async def test_token_is_refused(client, open_socket, alice):
+    await delete_account(client, alice)
     assert await (await open_socket()).authenticate(alice.token) == "token_invalid"
 
 

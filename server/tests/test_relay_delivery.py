@@ -14,11 +14,6 @@ SHORT_REPLY_TIMEOUT = pytest.mark.parametrize(
 
 
 @pytest.fixture
-async def alice_socket(open_socket, alice):
-    return await open_socket(alice)
-
-
-@pytest.fixture
 async def bob_socket(open_socket, bob):
     return await open_socket(bob)
 

@@ -66,11 +66,6 @@ async def second_port(server_port, settings, gateways):
 
 
 @pytest.fixture
-async def alice_socket(open_socket, alice):
-    return await open_socket(alice)
-
-
-@pytest.fixture
 async def bob_socket(second_port, bob):
     socket = await RelaySocket.open(second_port)
     assert await socket.authenticate(bob.token) is None

@@ -13,13 +13,16 @@ TURN_SETTINGS = {"turn_urls": ", ".join(URLS), "turn_secret": SECRET}
 
 
 @pytest.mark.parametrize("setting_overrides", [TURN_SETTINGS])
-async def test_credentials_are_signed_for_the_user_and_expire(alice, open_socket):
-    socket = await open_socket(alice)
-    [[username, credential, *urls]] = await socket.emit("call:turn")
-    expires_at, user_id = username.split(":")
-    assert (user_id, urls) == (alice.id, URLS)
-    assert 0 < int(expires_at) - time.time() <= 4 * 3600
+async def test_credentials_are_signed_for_the_user(alice, alice_socket):
+    [[username, credential, *urls]] = await alice_socket.emit("call:turn")
+    assert (username.split(":")[1], urls) == (alice.id, URLS)
     assert base64.b64decode(credential) == hmac.digest(SECRET.encode(), username.encode(), "sha1")
+
+
+@pytest.mark.parametrize("setting_overrides", [TURN_SETTINGS])
+async def test_credentials_expire_within_four_hours(alice_socket):
+    [[username, *_]] = await alice_socket.emit("call:turn")
+    assert 0 < int(username.split(":")[0]) - time.time() <= 4 * 3600
 
 
 async def test_there_are_no_credentials_without_turn(alice, open_socket):

@@ -14,7 +14,7 @@ from pipit.errors import RateLimitError
 from pipit.gateways.sms import SmsUnavailableError, SmsUnconfirmedError, SmsUnsupportedError
 from pipit.phone_numbers import parse_phone_e164
 from pipit.rate_limiter import RateLimiter
-from pipit.settings import Settings
+from pipit.settings import Settings, split_list_setting
 
 logger = logging.getLogger(__name__)
 
@@ -39,7 +39,7 @@ def get_supported_country(phone_e164: str, sms_countries: str | None) -> str:
         raise SmsUnsupportedError("phoneE164 is not a mobile number")
     country = str(phonenumbers.region_code_for_number(number))
     if sms_countries:
-        is_allowed = country in sms_countries.upper().replace(",", " ").split()
+        is_allowed = country in split_list_setting(sms_countries.upper())
     else:
         # Satellite and international networks have the highest fees.
         is_allowed = country != phonenumbers.REGION_CODE_FOR_NON_GEO_ENTITY

@@ -1,26 +1,20 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Header, Query, Request
+from fastapi import APIRouter, Header, Query, Request
 from fastapi.responses import StreamingResponse
 from starlette.requests import ClientDisconnect
 
 from pipit.auth.dependencies import CurrentUserDep
 from pipit.blobs import service
+from pipit.blobs.dependencies import BlobStorageDep
 from pipit.blobs.errors import BlobRangeError
 from pipit.blobs.schemas import BlobKey, UploadParameters, UploadStatus
-from pipit.blobs.storage import BlobStorage
 from pipit.dependencies import SessionDep, SettingsDep
 from pipit.errors import DomainError, ErrorResponse
 
 MEDIA_TYPE = "application/octet-stream"
 BINARY_CONTENT = {"content": {MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
 
-
-async def get_blob_storage(settings: SettingsDep) -> BlobStorage:
-    return BlobStorage(settings)
-
-
-BlobStorageDep = Annotated[BlobStorage, Depends(get_blob_storage)]
 RangeHeader = Annotated[
     str | None, Header(alias="Range", pattern=r"^bytes=[0-9]{1,12}-[0-9]{0,12}$")
 ]

@@ -2,9 +2,8 @@ from typing import Annotated, Self
 
 from pydantic import Field, StringConstraints, model_validator
 
-from pipit.schemas import ApiModel
+from pipit.schemas import KEY_LENGTH, KEY_PATTERN, ApiModel, unpack_keys
 
-USER_ID_LENGTH = 8
 MAX_RECIPIENT_COUNT = 255
 
 BlobKey = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{20}$")]
@@ -15,8 +14,8 @@ class UploadParameters(ApiModel):
     size: int | None = Field(default=None, gt=0, description="Creates a blob of this many bytes")
     recipients: str = Field(
         default="",
-        pattern=rf"^([A-Za-z0-9_-]{{{USER_ID_LENGTH}}})*$",
-        max_length=USER_ID_LENGTH * MAX_RECIPIENT_COUNT,
+        pattern=rf"^({KEY_PATTERN})*$",
+        max_length=KEY_LENGTH * MAX_RECIPIENT_COUNT,
         description="The ids of users who may read the blob, joined without a separator",
     )
 
@@ -27,8 +26,7 @@ class UploadParameters(ApiModel):
         return self
 
     def get_recipient_ids(self) -> list[str]:
-        starts = range(0, len(self.recipients), USER_ID_LENGTH)
-        return [self.recipients[start : start + USER_ID_LENGTH] for start in starts]
+        return unpack_keys(self.recipients)
 
 
 class UploadStatus(ApiModel):

@@ -5,7 +5,7 @@ import hmac
 from datetime import timedelta
 
 from pipit.clock import get_utc_now
-from pipit.settings import Settings
+from pipit.settings import Settings, split_list_setting
 
 # An ICE restart allocates again with the credentials from the start of its call.
 CREDENTIAL_LIFETIME = timedelta(hours=4)
@@ -20,5 +20,5 @@ async def issue_turn_credentials(settings: Settings, user_id: str) -> list[str]:
     digest = hmac.digest(
         settings.turn_secret.get_secret_value().encode(), username.encode(), "sha1"
     )
-    urls = settings.turn_urls.replace(",", " ").split()
+    urls = split_list_setting(settings.turn_urls)
     return [username, base64.b64encode(digest).decode(), *urls]

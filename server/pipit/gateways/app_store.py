@@ -9,9 +9,9 @@ from cryptography import x509
 from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
 from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from cryptography.hazmat.primitives.hashes import SHA256
-from pydantic_settings import BaseSettings
 
 from pipit.gateways.store import InvalidReceiptError, Purchase, UnpaidPurchaseError
+from pipit.settings import EnvironmentSettings
 
 APPLE_ROOT_CA_G3_SHA256 = "63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179"
 # Apple's root also issues developers' certificates, which lack these two extensions.
@@ -32,7 +32,7 @@ VERIFICATION_ERRORS = (
 )
 
 
-class AppStoreSettings(BaseSettings):
+class AppStoreSettings(EnvironmentSettings):
     app_store_bundle_id: str
 
 

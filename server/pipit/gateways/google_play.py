@@ -10,7 +10,7 @@ from urllib.parse import quote
 import httpx
 import jwt
 from pydantic import BaseModel, BeforeValidator, Field, SecretStr
-from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from pydantic_settings import NoDecode
 
 from pipit.gateways.store import (
     InvalidReceiptError,
@@ -19,6 +19,7 @@ from pipit.gateways.store import (
     StoreUnavailableError,
     UnpaidPurchaseError,
 )
+from pipit.settings import EnvironmentSettings
 
 API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3"
 TOKEN_URL = "https://oauth2.googleapis.com/token"
@@ -42,9 +43,7 @@ def read_key_file(path: str) -> ServiceAccountKey:
         raise ValueError("must be the path of a service account's JSON key") from None
 
 
-class GooglePlaySettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
-
+class GooglePlaySettings(EnvironmentSettings):
     google_play_package_name: str = Field(pattern=r"^[A-Za-z0-9_.]+$")
     google_play_key_file: Annotated[ServiceAccountKey, NoDecode, BeforeValidator(read_key_file)]
 

@@ -11,7 +11,6 @@ from contextlib import asynccontextmanager, suppress
 from typing import Annotated, Any
 
 from pydantic import Field, SecretStr, WebsocketUrl
-from pydantic_settings import BaseSettings, SettingsConfigDict
 from websockets import ConnectionClosed, Subprotocol
 from websockets.asyncio.client import ClientConnection, connect
 
@@ -26,6 +25,7 @@ from pipit.gateways.carrier import (
     MediaStopped,
     Ringing,
 )
+from pipit.settings import EnvironmentSettings
 
 SETUP_TIMEOUT_SECONDS = 5
 CLOSE_TIMEOUT_SECONDS = 2
@@ -53,9 +53,7 @@ SipHost = Annotated[str, Field(pattern=r"^[A-Za-z0-9.-]+(:[0-9]+)?$")]
 Message = dict[str, Any]
 
 
-class JanusSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
-
+class JanusSettings(EnvironmentSettings):
     janus_url: WebsocketUrl
     janus_api_secret: SecretStr
     sip_proxy: SipHost

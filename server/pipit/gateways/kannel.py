@@ -5,10 +5,10 @@ from datetime import timedelta
 
 import httpx
 from pydantic import HttpUrl, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from pipit.auth.service import CODE_LIFETIME
 from pipit.gateways.sms import SmsUnavailableError, SmsUnconfirmedError, SmsUnsupportedError
+from pipit.settings import EnvironmentSettings
 
 logger = logging.getLogger(__name__)
 
@@ -17,9 +17,7 @@ QUEUED_PREFIX = "3: Queued"
 NOT_ROUTABLE_PREFIX = "Not routable"
 
 
-class KannelSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
-
+class KannelSettings(EnvironmentSettings):
     kannel_url: HttpUrl
     kannel_username: str
     kannel_password: SecretStr

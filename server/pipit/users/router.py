@@ -5,31 +5,26 @@ from fastapi import APIRouter, Body, Query, Response
 from limits import RateLimitItemPerDay
 
 from pipit.auth.dependencies import CurrentUserDep
-from pipit.blobs.router import BlobStorageDep
+from pipit.blobs.dependencies import BlobStorageDep
 from pipit.dependencies import RateLimiterDep, SessionDep, SettingsDep, SocketRouterDep
-from pipit.schemas import UserId
+from pipit.schemas import KEY_LENGTH, KEY_PATTERN, UserId, unpack_keys
 from pipit.users import service
 from pipit.users.deletion import delete_user
 from pipit.users.models import User
 from pipit.users.schemas import Profile, ProfileUpdate, PushTokenUpdate
 
-KEY_LENGTH = 8
 MAX_KEYS_PER_REQUEST = 400
 
 PackedKeys = Annotated[
     str,
     Query(
-        pattern=rf"^([A-Za-z0-9_-]{{{KEY_LENGTH}}})+$",
+        pattern=rf"^({KEY_PATTERN})+$",
         max_length=KEY_LENGTH * MAX_KEYS_PER_REQUEST,
         description=f"Values of {KEY_LENGTH} characters each, joined without a separator",
     ),
 ]
 
 router = APIRouter(prefix="/users", tags=["users"])
-
-
-def unpack_keys(packed: str) -> list[str]:
-    return [packed[index : index + KEY_LENGTH] for index in range(0, len(packed), KEY_LENGTH)]
 
 
 @router.get("/lookup", response_model=list[Profile])

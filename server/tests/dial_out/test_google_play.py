@@ -84,9 +84,13 @@ async def submit_token(caller):
     return await caller.submit_receipt("token.1", store="google-play")
 
 
-async def test_purchase_is_credited_and_acknowledged(caller, purchase):
+async def test_purchase_is_credited(caller, purchase):
     await submit_token(caller)
     assert await caller.list_amounts() == [500]
+
+
+async def test_purchase_is_acknowledged(caller, purchase):
+    await submit_token(caller)
     assert purchase["acknowledgementState"] == 1
 
 
