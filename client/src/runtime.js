@@ -19,7 +19,6 @@ export async function startRuntime(createAdapters) {
   store.subscribe(() => {
     if (store.getState().settings === settings) return;
     settings = store.getState().settings;
-    account.context?.transfers.refreshTransfers();
     account.context?.events.emit('settingsChanged');
   });
   try {

@@ -13,14 +13,13 @@ function getLogState({ connectedAt, endReason }) {
   return MISSED_REASONS.includes(endReason) ? 'missed' : 'failed';
 }
 
-/** Shows a missed call in its chat, and emits 'callMissed'. */
-export async function announceMissedCall({ clock, events, visibility }, tx, { id, peerId, media }) {
+/** Shows a missed call in its chat. */
+async function announceMissedCall({ clock, visibility }, tx, { peerId, media }) {
   const isUnread = !visibility.isConversationVisible(peerId);
   const details = { type: media === 'video' ? 'missedVideoCall' : 'missedVoiceCall' };
   await insertConversation(tx, { id: peerId, type: 'direct' });
   const message = { conversationId: peerId, senderId: peerId, details, isUnread };
   await appendSystemMessage(tx, message, clock.now());
-  tx.afterCommit(() => events.emit('callMissed', { id, peerId, media }));
 }
 
 /** Logs `{ id, peerId, media, startedAt }`, a call that never rang here, once per id. */
