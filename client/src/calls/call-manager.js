@@ -7,8 +7,8 @@ import { isIncomingRing } from './call-states';
 /**
  * Holds the one call that this phone shows. Emits 'change' when it or its snapshot changes.
  *
- * `context.events` gets 'callIncoming' and 'callEnded' (snapshot), 'callMissed'
- * (`{ id, peerId, media }`) and, every second, 'callBytesUsed' (`{ bytesIn, bytesOut }`).
+ * `context.events` gets 'callIncoming' and 'callEnded' (snapshot) and, every second,
+ * 'callBytesUsed' (`{ bytesIn, bytesOut }`).
  */
 export class CallManager extends EventEmitter {
   /** The latest Call. An ended one stays here until it is dismissed or replaced. */

@@ -71,8 +71,8 @@ export class Call extends EventEmitter {
     this.#restartStateTimer();
     // With early media, the link connects before the call is answered.
     if (state === 'connecting') this.activateIfConnected();
-    if (state === 'active' && this.snapshot.connectedAt === null) {
-      this.updateSnapshot({ connectedAt: this.#context.clock.now() });
+    if (state === 'active' && this.#durationTimer === null) {
+      this.updateSnapshot({ connectedAt: this.snapshot.connectedAt ?? this.#context.clock.now() });
       this.#scheduleDurationUpdate();
     }
   }

@@ -13,6 +13,7 @@ import {
   isUnsignedInteger,
   MalformedItemError,
 } from '../messaging/item-codec';
+import { hasByteLength } from '../utils/bytes';
 
 // The order of each list is part of the wire format.
 const KINDS = ['offer', 'answer', 'ringing', 'end'];
@@ -29,7 +30,7 @@ const FLAGS = [
   'isCameraSuspended',
 ];
 
-const isBytes = (length) => (value) => value instanceof Uint8Array && value.length === length;
+const isBytes = (length) => (value) => hasByteLength(value, length);
 const isAtMost = (max) => (value) => isUnsignedInteger(value) && value <= max;
 // These strings become part of an SDP text, so none may contain a space or a line break.
 const isMatchOf = (pattern) => (value) => typeof value === 'string' && pattern.test(value);
