@@ -7,7 +7,9 @@ import {
   readDrawnNumber,
   selectLanguage,
 } from './support/languages';
-import { receiveFirstMessage, selectOption } from './support/settings';
+import { dragRight } from './support/message-actions';
+import { acceptSender, receiveFirstMessage, selectOption } from './support/settings';
+import { sendVoiceNote } from '../../dev/testing/voice-notes';
 
 test('the app starts in the language of the phone, or else in English', async ({
   installPhone,
@@ -73,6 +75,39 @@ test('Arabic mirrors the layout but not the keypad', async ({ createPhone, serve
   await selectOption(phone, 'اللغة', 'لغة الهاتف');
   await expectLayoutDirection(phone, 'ltr');
   await expect(phone.getButton('Open menu')).toBeVisible();
+});
+
+test('Arabic mirrors the gestures', async ({ createPhone, server }) => {
+  const { phone, sender, userId } = await receiveFirstMessage({ createPhone, server });
+  await phone.page.context().grantPermissions(['microphone']);
+  await acceptSender(phone);
+  await sendVoiceNote(sender, userId);
+  await selectLanguage(phone, 'العربية');
+  await expectLayoutDirection(phone, 'rtl');
+  await phone.openChat('Amara Sample');
+
+  await test.step('the waveform ends on the left', async () => {
+    const slider = phone.page.getByRole('slider');
+    await expect(phone.getButton('تشغيل الرسالة الصوتية')).toBeEnabled();
+    await dragRight(phone, slider, -150);
+    await expect(slider).toHaveAttribute('aria-valuenow', '100');
+  });
+
+  await test.step('a slide to the right cancels a recording', async () => {
+    const recordButton = phone.getButton('تسجيل رسالة صوتية');
+    const { x, y } = await recordButton.boundingBox();
+    await recordButton.hover();
+    await phone.page.mouse.down();
+    await expect(phone.getText('اسحب للإلغاء')).toBeVisible();
+    await phone.page.mouse.move(x + 150, y, { steps: 4 });
+    await expect(phone.getText('اسحب للإلغاء')).toBeHidden();
+    await phone.page.mouse.up();
+  });
+
+  await test.step('a swipe to the left starts a reply', async () => {
+    await dragRight(phone, phone.getMessages('Hello'), -120);
+    await expect(phone.getButton('إلغاء الرد')).toBeVisible();
+  });
 });
 
 test('the reload for Arabic waits for the end of a call', async ({ createPhone }) => {
