@@ -17,6 +17,8 @@ button {
 input,
 textarea {
   outline: none;
+  direction: inherit;
+  unicode-bidi: plaintext;
 }
 
 textarea {
