@@ -37,8 +37,7 @@ export function CodeInput({ code, isInvalid, onChangeCode }) {
         autoFocus
         caretHidden
         aria-label={t('verifyCode.label')}
-        autoComplete="sms-otp"
-        textContentType="oneTimeCode"
+        autoComplete="one-time-code"
         inputMode="numeric"
         value={code}
         onChangeText={handleChangeText}
