@@ -58,6 +58,7 @@ test('message actions', async ({ createPhone, server }) => {
   await sendPreview(phone);
   await saveReplyDraft(ben.context.database, proposal);
   await sendMessage(ben.context, groupId, { kind: 'sticker', details: { name: 'party' } });
+  await expect(phone.page.getByRole('img', { name: 'Party sticker' })).toBeVisible();
   await captureScreen(phone, 'actions-group');
   await phone.getButton(/^Reactions/).click();
   await captureScreen(phone, 'actions-reactions');

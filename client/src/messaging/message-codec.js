@@ -9,6 +9,7 @@ import { LOCATION_MESSAGE_KIND } from '../media/location';
 import { MEDIA_MESSAGE_KINDS } from '../media/message-kinds';
 import { STICKER_MESSAGE_KIND } from '../media/stickers';
 import { VOICE_MESSAGE_KIND } from '../media/voice/message-kind';
+import { hasByteLength } from '../utils/bytes';
 import { isWithinLimit } from '../utils/text';
 
 /** `{ code, hasAttachment, encodeDetails(details), decodeDetails(fields) }` by kind. */
@@ -22,7 +23,7 @@ const MESSAGE_KINDS = {
 const CONTENT_FIELD_COUNT = 5;
 
 export function isWireId(value) {
-  return value instanceof Uint8Array && value.length === WIRE_ID_LENGTH;
+  return hasByteLength(value, WIRE_ID_LENGTH);
 }
 
 export function isMessageText(value) {

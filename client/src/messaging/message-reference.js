@@ -4,6 +4,7 @@ import { base64url } from '@scure/base';
 
 import { USER_ID_LENGTH, WIRE_ID_LENGTH } from './constants';
 import { assertField } from './item-codec';
+import { hasByteLength } from '../utils/bytes';
 
 const REFERENCE_LENGTH = USER_ID_LENGTH + WIRE_ID_LENGTH;
 
@@ -13,7 +14,7 @@ export function encodeMessageReference({ senderId, wireId }) {
 
 /** Returns `{ senderId, wireId }`, or throws a MalformedItemError. */
 export function decodeMessageReference(bytes) {
-  assertField(bytes instanceof Uint8Array && bytes.length === REFERENCE_LENGTH, 'reference');
+  assertField(hasByteLength(bytes, REFERENCE_LENGTH), 'reference');
   return {
     senderId: base64url.encode(bytes.subarray(0, USER_ID_LENGTH)),
     wireId: bytes.slice(USER_ID_LENGTH),

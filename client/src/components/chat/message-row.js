@@ -25,8 +25,8 @@ function UnreadDivider({ count }) {
 }
 
 function getReactionAlignment(message) {
-  if (isOutgoing(message)) return 'me-2.5 self-end';
-  return message.sender ? 'ms-[46px] self-start' : 'ms-2.5 self-start';
+  if (isOutgoing(message)) return 'me-0.5 self-end';
+  return message.sender ? 'ms-[38px] self-start' : 'ms-0.5 self-start';
 }
 
 function UserMessage({ row, conversation, isHighlighted }) {

@@ -43,9 +43,11 @@ export function ReactionPicker({ conversation, selectedEmoji, onSelect }) {
                 className={`h-11 w-11 items-center justify-center rounded-full border-[1.5px] ${fill}`}
                 onPress={() => onSelect(isSelected ? null : emoji)}
               >
-                <Text allowFontScaling={false} style={EMOJI_STYLE}>
-                  {emoji}
-                </Text>
+                <View aria-hidden>
+                  <Text allowFontScaling={false} style={EMOJI_STYLE}>
+                    {emoji}
+                  </Text>
+                </View>
               </Touchable>
             </View>
           );

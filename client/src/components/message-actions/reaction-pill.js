@@ -1,5 +1,6 @@
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MessageActionContext } from './action-context';
 import { useFormat } from '../../hooks/use-format';
@@ -28,16 +29,17 @@ export function ReactionPill({ message, className }) {
     labels.length > MAX_SHOWN_EMOJI ? [...labels.slice(0, MAX_SHOWN_EMOJI), '…'] : labels;
   return (
     <Touchable
-      hitSlop={8}
       aria-label={t('reactions.summary', { summary: labels.join(' ') })}
-      className={`-mt-[5px] min-h-7 flex-row flex-wrap items-center gap-x-1.5 rounded-full border-2 border-background-chat bg-bubble-incoming px-2 py-0.5 ${className}`}
+      className={`-mb-2 -mt-[13px] p-2 ${className}`}
       onPress={() => runAction('showReactions', message)}
     >
-      {shownLabels.map((label) => (
-        <Text key={label} variant="small" weight="500" color="text-muted">
-          {label}
-        </Text>
-      ))}
+      <View className="min-h-7 flex-row flex-wrap items-center gap-x-1.5 rounded-full border-2 border-background-chat bg-bubble-incoming px-2 py-0.5">
+        {shownLabels.map((label) => (
+          <Text key={label} variant="small" weight="500" color="text-muted">
+            {label}
+          </Text>
+        ))}
+      </View>
     </Touchable>
   );
 }
