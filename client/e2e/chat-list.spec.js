@@ -8,7 +8,10 @@ let ben;
 let userId;
 
 test.beforeEach(async ({ createPhone, server }) => {
-  [phone, ben] = await Promise.all([createPhone('Riley'), server.createClient('Ben Example')]);
+  [phone, ben] = await Promise.all([
+    createPhone('Riley', { permissions: ['microphone'] }),
+    server.createClient('Ben Example'),
+  ]);
   userId = await sendTextsToPhone(ben, phone, ['Éric has the tickets']);
 });
 
