@@ -14,6 +14,12 @@ button {
   text-align: match-parent;
 }
 
+/* On a phone, text in a row shrinks only if its style says so, and wraps at its parent's width. */
+:where(.text-left) {
+  flex-shrink: 0;
+  max-width: 100%;
+}
+
 input,
 textarea {
   outline: none;
