@@ -13,6 +13,7 @@ import { Spinner } from '../../src/components/ui/spinner';
 import { listCalls } from '../../src/db/calls';
 import { useCallSelector } from '../../src/hooks/use-call';
 import { useLiveQuery } from '../../src/hooks/use-live-query';
+import { useMarkMissedCallsSeen } from '../../src/hooks/use-missed-calls';
 
 const TABLES = ['calls', 'contacts'];
 
@@ -30,6 +31,7 @@ export default function CallsScreen() {
   const ongoingId = useCallSelector((calls) => (calls.isInProgress ? calls.current.id : null));
   const pastCalls = loggedCalls?.filter((call) => call.id !== ongoingId);
   const monthBytes = sumBytesThisMonth(pastCalls ?? []);
+  useMarkMissedCallsSeen();
   return (
     <Screen>
       <Header title={t('calls.title')}>

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { DATA_USAGE_PATH } from '../../hooks/use-usage';
+import { MissedCallTag } from '../call/missed-call-tag';
 import { BalanceLabel } from '../dial-out/balance-label';
 import { ProfileSummary } from '../profile/profile-summary';
 import { Logo } from '../ui/artwork';
@@ -47,7 +48,7 @@ export function DrawerContent({ navigation }) {
 
   return (
     <Screen className="bg-surface">
-      <ScrollView contentContainerClassName="gap-1 px-4 pt-5">
+      <ScrollView contentContainerClassName="grow gap-1 px-4 pt-5">
         <ProfileSummary className="mb-4" />
         <DrawerDataCard onOpenUsage={() => openScreen(DATA_USAGE_PATH)} />
         <DrawerLink
@@ -56,7 +57,12 @@ export function DrawerContent({ navigation }) {
           label={t('chats.title')}
           onPress={() => navigation.closeDrawer()}
         />
-        <DrawerLink icon={Phone} label={t('calls.title')} onPress={() => openScreen('/calls')} />
+        <DrawerLink
+          icon={Phone}
+          label={t('calls.title')}
+          trailing={<MissedCallTag />}
+          onPress={() => openScreen('/calls')}
+        />
         <DrawerLink
           icon={Grip}
           label={t('dialOut.title')}
@@ -73,18 +79,18 @@ export function DrawerContent({ navigation }) {
           label={t('settings.title')}
           onPress={() => openScreen('/settings')}
         />
-      </ScrollView>
-      <View className="flex-row items-center gap-2.5 px-6 py-4">
-        <Logo size={32} />
-        <View className="flex-1">
-          <Text variant="small" weight="600">
-            {t('app.name')}
-          </Text>
-          <Text variant="caption" color="text-muted">
-            {t('app.tagline')}
-          </Text>
+        <View className="mt-auto flex-row items-center gap-2.5 px-2 py-4">
+          <Logo size={32} />
+          <View className="flex-1">
+            <Text variant="small" weight="600">
+              {t('app.name')}
+            </Text>
+            <Text variant="caption" color="text-muted">
+              {t('app.tagline')}
+            </Text>
+          </View>
         </View>
-      </View>
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TABULAR_DIGITS } from './call-identity';
 import { useBitrateText } from './call-texts';
 import { METER_SAMPLE_COUNT } from '../../calls/call';
 import { MIN_VIDEO_BITRATE } from '../../calls/video-gate';
 import { DataChip } from '../ui/data-chip';
-import { Text } from '../ui/text';
+import { TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 
 // The top of the scale during a voice call.
 const MIN_SCALE_BITRATE = 32_000;
@@ -61,7 +60,7 @@ export function BitrateMeter({ snapshot }) {
             {t(quality)}
           </Text>
           <View className="flex-row items-baseline gap-1">
-            <Text variant="headline" style={TABULAR_DIGITS}>
+            <Text variant="headline" style={TABULAR_DIGITS_STYLE}>
               {bitrate.value}
             </Text>
             <Text variant="small" color="text-muted">

@@ -5,13 +5,12 @@ import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TABULAR_DIGITS } from './call-identity';
 import { useCallStatus } from './call-texts';
 import { getContactName } from '../../contacts/names';
 import { openCallScreen, useCallContact } from '../../hooks/use-call';
 import { DataChip } from '../ui/data-chip';
 import { Icon } from '../ui/icon';
-import { Text } from '../ui/text';
+import { TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 function getBarIcon({ isMuted, video }) {
@@ -40,7 +39,7 @@ export function CallBar({ snapshot, topInset, onLayout }) {
         <Text variant="small" weight="600" color="white" numberOfLines={1} className="flex-1">
           {name}
         </Text>
-        <Text variant="small" color="white" style={TABULAR_DIGITS}>
+        <Text variant="small" color="white" style={TABULAR_DIGITS_STYLE}>
           {status}
         </Text>
         {snapshot.bytesUsed > 0 && <DataChip kind="total" byteCount={snapshot.bytesUsed} />}

@@ -30,7 +30,7 @@ export function HangUpGlyph(props) {
 export function CallControl({ icon, label, tone, isOn, isLarge = false, disabled, onPress }) {
   const stateTone = isOn ? 'on' : 'off';
   const { fill, color } = TONES[disabled ? 'disabled' : (tone ?? stateTone)];
-  const size = isLarge ? 'w-[76px]' : 'w-14 max-w-full';
+  const size = isLarge ? 'w-[76px]' : 'w-14 max-w-[92%]';
   return (
     <Touchable
       role={isOn === undefined ? 'button' : 'switch'}
@@ -47,6 +47,8 @@ export function CallControl({ icon, label, tone, isOn, isLarge = false, disabled
         variant={isLarge ? 'small' : 'caption'}
         weight="500"
         color={disabled ? 'text-muted' : 'text'}
+        adjustsFontSizeToFit
+        numberOfLines={isLarge ? 2 : 1}
         className="text-center"
       >
         {label}

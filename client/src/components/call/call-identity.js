@@ -1,22 +1,18 @@
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { CallAvatar } from './call-avatar';
 import { useCallStatus } from './call-texts';
 import { getContactName } from '../../contacts/names';
 import { useCallContact } from '../../hooks/use-call';
-import { Text } from '../ui/text';
-
-export const TABULAR_DIGITS = { fontVariant: ['tabular-nums'] };
-
-// A shorter screen has no room for the avatar beside the meter and the controls.
-const MIN_FULL_LAYOUT_HEIGHT = 720;
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
+import { TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 
 /** Who the call is with and its status, followed by `children`. `picture` replaces the avatar. */
 export function CallIdentity({ snapshot, picture, children }) {
   const contact = useCallContact(snapshot);
   const status = useCallStatus(snapshot);
-  const { height } = useWindowDimensions();
-  const hasRoom = height >= MIN_FULL_LAYOUT_HEIGHT || snapshot.connectedAt === null;
+  // A short screen has no room for the avatar beside the meter and the controls.
+  const hasRoom = !useIsShortScreen() || snapshot.connectedAt === null;
   const isTimer = snapshot.state === 'active';
   return (
     <ScrollView contentContainerClassName="items-center gap-1 px-6 pb-3 pt-6">
@@ -29,7 +25,7 @@ export function CallIdentity({ snapshot, picture, children }) {
         role={isTimer ? 'timer' : 'status'}
         color="on-primary-container"
         className="mb-4 text-center"
-        style={TABULAR_DIGITS}
+        style={TABULAR_DIGITS_STYLE}
       >
         {status}
       </Text>

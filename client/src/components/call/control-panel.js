@@ -10,7 +10,7 @@ export function ControlPanel({ call, snapshot, children }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'call.controls' });
   const { isMuted, isSpeakerOn } = snapshot;
   return (
-    <View className="flex-row gap-1 rounded-sheet bg-surface px-2 pb-3 pt-4">
+    <View className="flex-row rounded-sheet bg-surface px-2 pb-3 pt-4">
       <CallControl
         icon={MicOff}
         label={t('mute')}

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { BitrateBars } from './bitrate-meter';
 import { CallBackdrop } from './call-backdrop';
 import { MinimiseButton } from './call-header';
-import { TABULAR_DIGITS } from './call-identity';
 import { useBitrateText, useCallStatus } from './call-texts';
 import { ControlPanel } from './control-panel';
 import { OwnVideo } from './own-video';
@@ -14,7 +13,7 @@ import { useCallContact } from '../../hooks/use-call';
 import { useAdapters } from '../../hooks/use-runtime';
 import { DataChip } from '../ui/data-chip';
 import { Icon } from '../ui/icon';
-import { Text } from '../ui/text';
+import { TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 
 function VideoHeader({ name, snapshot }) {
   const { t } = useTranslation();
@@ -39,7 +38,7 @@ function VideoHeader({ name, snapshot }) {
         </View>
         <View className="flex-row items-center gap-1.5">
           <Icon as={Lock} size={11} />
-          <Text role="timer" variant="caption" className="shrink" style={TABULAR_DIGITS}>
+          <Text role="timer" variant="caption" className="shrink" style={TABULAR_DIGITS_STYLE}>
             {t('call.meter.summary', { status, ...bitrate })}
           </Text>
           <BitrateBars samples={meterSamples} barCount={8} barWidth={3} height={12} />

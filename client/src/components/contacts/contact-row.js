@@ -23,7 +23,7 @@ export function ContactRow({ contact, label, description, children, ...props }) 
         <Text weight="600" numberOfLines={1}>
           {label ?? name}
         </Text>
-        <Text variant="small" color="text-muted">
+        <Text variant="small" color="text-muted" numberOfLines={description ? undefined : 1}>
           {description ?? formatPhoneNumber(contact.phoneE164 ?? '')}
         </Text>
       </View>

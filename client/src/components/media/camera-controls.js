@@ -14,11 +14,10 @@ import { getMaxVideoBytes } from '../../media/video';
 import { DataChip } from '../ui/data-chip';
 import { IconButton } from '../ui/icon-button';
 import { SegmentedControl } from '../ui/segmented-control';
-import { Text } from '../ui/text';
+import { TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 const MODES = ['picture', 'video'];
-const TIMER_STYLE = { fontVariant: ['tabular-nums'] };
 
 /** Its chip estimates the next capture, or the recording so far. */
 export function CameraHeader({ mode, capture, isFlashOn, onToggleFlash }) {
@@ -91,7 +90,7 @@ export function CameraControls({ mode, capture, isReady, onChangeMode, onFlip, o
         )}
       </View>
       {isRecording ? (
-        <Text role="timer" weight="600" className="py-[11px]" style={TIMER_STYLE}>
+        <Text role="timer" weight="600" className="py-[11px]" style={TABULAR_DIGITS_STYLE}>
           {t('media.progress', {
             completed: formatDuration(elapsedSeconds),
             total: formatDuration(MAX_VIDEO_SECONDS),

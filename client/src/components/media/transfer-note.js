@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DAY_MS, HOUR_MS } from '../../constants/time';
+import { useTransferSelector } from '../../hooks/use-attachment';
 import { useAccountContext } from '../../hooks/use-runtime';
 import { Text } from '../ui/text';
 
@@ -19,6 +20,8 @@ function describeExpiry(t, remainingMs) {
 export function useTransferNote({ state, attachment, errorCode }) {
   const { t } = useTranslation();
   const { clock } = useAccountContext();
+  const isPaused = useTransferSelector((transfers) => transfers.isPaused);
+  if (isPaused && ['uploading', 'downloading'].includes(state)) return t('media.pausedForCall');
   if (state === 'expired') return t('media.unavailable');
   if (state === 'failed') return t('media.downloadFailed');
   if (state === 'downloadable') return describeExpiry(t, attachment.expiresAt - clock.now());

@@ -1,25 +1,20 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { getContactName } from '../../contacts/names';
-import { getContact } from '../../db/contacts';
 import { useFormat } from '../../hooks/use-format';
-import { useLiveQuery } from '../../hooks/use-live-query';
+import { useContact } from '../../hooks/use-stored-contacts';
 import { isOutgoing } from '../chat/bubble';
 import { Avatar } from '../ui/avatar';
 import { BackButton } from '../ui/header';
 import { Text } from '../ui/text';
 
-const CONTACT_TABLES = ['contacts'];
-
 export function ViewerHeader({ message, position, total }) {
   const { t } = useTranslation();
   const { formatDay, formatTime } = useFormat();
   const { senderId, sentAt } = message;
-  const query = useCallback((db) => getContact(db, senderId), [senderId]);
-  const { data: contact } = useLiveQuery(query, CONTACT_TABLES);
+  const contact = useContact(senderId);
   const ownProfile = useSelector((state) => state.profile);
   const sender = isOutgoing(message) ? ownProfile : contact;
   const senderName = sender ? getContactName(sender) : '';

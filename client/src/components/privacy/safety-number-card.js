@@ -6,9 +6,9 @@ import { VerificationTag } from './verification-tag';
 import { encodeQrPayload, splitSafetyNumber } from '../../crypto/safety-number';
 import { ContactRow } from '../contacts/contact-row';
 import { Card } from '../ui/card';
-import { LEFT_TO_RIGHT_STYLE, Text } from '../ui/text';
+import { LEFT_TO_RIGHT_STYLE, TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 
-const DIGIT_STYLE = { fontVariant: ['tabular-nums'], letterSpacing: 1.5 };
+const DIGIT_STYLE = { ...TABULAR_DIGITS_STYLE, letterSpacing: 1.5 };
 
 export function SafetyNumberCard({ contact, safetyNumber }) {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
+import { ScaleIn } from '../ui/motion';
 import { Text } from '../ui/text';
 
 const RECEIPT_NUMBER_LENGTH = 8;
@@ -38,9 +39,11 @@ export function ReceiptCard({ transaction, currency }) {
   return (
     <Card className="gap-2 p-4">
       <View className="flex-row items-center gap-3">
-        <View className="h-11 w-11 items-center justify-center rounded-full bg-success">
-          <Icon as={Check} color="white" strokeWidth={3} />
-        </View>
+        <ScaleIn>
+          <View className="h-11 w-11 items-center justify-center rounded-full bg-success">
+            <Icon as={Check} color="white" strokeWidth={3} />
+          </View>
+        </ScaleIn>
         <View className="flex-1 items-start">
           <Text variant="title">{t('added', { amount: formatMoney(amountMinor, currency) })}</Text>
           <Text variant="small" color="text-muted">

@@ -17,7 +17,12 @@ const STICKER_SOURCES = {
 
 function Artwork({ source, size }) {
   return (
-    <Image source={source} alt="" contentFit="contain" style={{ width: size, height: size }} />
+    <Image
+      source={source}
+      accessibilityLabel=""
+      contentFit="contain"
+      style={{ width: size, height: size }}
+    />
   );
 }
 

@@ -49,7 +49,7 @@ export function Avatar({ id, name, avatarRef, uri, size, isGroup = false }) {
       {imageUri ? (
         <Image
           source={{ uri: imageUri }}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory"
           recyclingKey={id}
           style={shape}

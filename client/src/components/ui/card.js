@@ -49,22 +49,24 @@ export function MenuRow({
       <View className={`h-8 w-8 items-center justify-center rounded-[10px] ${tileFill}`}>
         <Icon as={icon} color={isDestructive ? 'error' : 'on-primary-container'} size={18} />
       </View>
-      <View className="flex-1 items-start">
-        <Text weight="500" color={isDestructive ? 'error' : 'text'}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="small" color="text-muted">
-            {description}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="max-w-full items-start">
+          <Text weight="500" color={isDestructive ? 'error' : 'text'}>
+            {label}
           </Text>
-        ) : null}
-      </View>
-      <View className="flex-row items-center gap-1.5">
+          {description ? (
+            <Text variant="small" color="text-muted">
+              {description}
+            </Text>
+          ) : null}
+        </View>
         {value === undefined ? null : (
           <Text variant="small" color="text-muted">
             {value}
           </Text>
         )}
+      </View>
+      <View className="-ms-1.5 flex-row items-center gap-1.5">
         {children}
         {hasChevron && <Icon as={ChevronRight} color="text-muted" size={18} />}
       </View>

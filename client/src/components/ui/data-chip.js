@@ -14,9 +14,16 @@ const ICONS = { download: ArrowDown, upload: ArrowUp, total: ArrowDownUp, saver:
 export function DataLabel({ kind, label, isLarge = false }) {
   const shape = isLarge ? 'min-h-[30px] rounded-[15px] px-2.5' : 'min-h-[22px] rounded-[11px] px-2';
   return (
-    <View className={`flex-row items-center gap-1 rounded-bl-[3px] bg-data-container ${shape}`}>
+    <View
+      className={`max-w-full flex-row items-center gap-1 rounded-bl-[3px] bg-data-container ${shape}`}
+    >
       <Icon as={ICONS[kind]} color="on-data-container" size={isLarge ? 15 : 12} strokeWidth={2.5} />
-      <Text variant={isLarge ? 'small' : 'caption'} weight="600" color="on-data-container">
+      <Text
+        variant={isLarge ? 'small' : 'caption'}
+        weight="600"
+        color="on-data-container"
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

@@ -5,12 +5,14 @@ import { View } from 'react-native';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { Text } from './text';
+import { useFormat } from '../../hooks/use-format';
 import { useAdapters } from '../../hooks/use-runtime';
 
 /** Explains a denied `permission`, which names its texts under `permissions` in the language files. */
 export function PermissionDenied({ permission, icon, note, children }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'permissions' });
   const { system } = useAdapters();
+  const { formatNumber } = useFormat();
   const steps = [t('openSettings'), t(`${permission}.findStep`), t(`${permission}.allowStep`)];
   return (
     <>
@@ -25,7 +27,7 @@ export function PermissionDenied({ permission, icon, note, children }) {
             <View key={step} className="flex-row items-center gap-3">
               <View className="min-h-[22px] min-w-[22px] items-center justify-center rounded-full bg-primary-container">
                 <Text variant="caption" weight="700" color="on-primary-container">
-                  {index + 1}
+                  {formatNumber(index + 1)}
                 </Text>
               </View>
               <Text variant="small" className="shrink">
@@ -40,7 +42,7 @@ export function PermissionDenied({ permission, icon, note, children }) {
           </Text>
         ) : null}
       </EmptyState>
-      <View className="gap-1 px-6 pb-4">
+      <View className="gap-1 px-6 pb-4 pt-2">
         <Button icon={ExternalLink} label={t('openSettings')} onPress={system.openSettings} />
         {children}
       </View>

@@ -8,7 +8,7 @@ import { useFormat } from '../../hooks/use-format';
 import { STATUS_TONES } from '../chat/status-icon';
 import { Icon } from '../ui/icon';
 import { Tag } from '../ui/tag';
-import { Text } from '../ui/text';
+import { TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 
@@ -17,8 +17,6 @@ const BUTTON_TONES = {
   outgoing: { fill: 'bg-on-bubble-outgoing', color: 'bubble-outgoing' },
   disabled: { fill: 'bg-surface-variant', color: 'text-muted' },
 };
-
-export const TABULAR_DIGITS_STYLE = { fontVariant: ['tabular-nums'] };
 
 export function PlayButton({ playback, tone = 'surface' }) {
   const { t } = useTranslation();

@@ -6,7 +6,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TABULAR_DIGITS_STYLE } from './playback-controls';
 import { Waveform } from './waveform';
 import { VOICE_NOTE_BYTES_PER_SECOND } from '../../constants/data-costs';
 import { SECOND_MS } from '../../constants/time';
@@ -18,7 +17,7 @@ import { SendButton } from '../chat/send-button';
 import { DataChip } from '../ui/data-chip';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
-import { Text } from '../ui/text';
+import { TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 
 function RecordingMeter() {
   const { t } = useTranslation();
