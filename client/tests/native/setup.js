@@ -4,6 +4,7 @@ import './mocks/voice';
 import './mocks/media';
 import './mocks/calls';
 import './mocks/background';
+import './mocks/flash-list';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>

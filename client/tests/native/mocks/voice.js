@@ -12,3 +12,18 @@ jest.mock('react-native-maps', () => ({
   Circle: 'MapCircle',
   Marker: 'MapMarker',
 }));
+
+jest.mock('expo-location', () => {
+  const getPermission = async () => ({ granted: true });
+  return {
+    Accuracy: {},
+    getForegroundPermissionsAsync: getPermission,
+    requestForegroundPermissionsAsync: getPermission,
+    getLastKnownPositionAsync: async () => null,
+    hasServicesEnabledAsync: async () => true,
+    async watchPositionAsync(options, onPosition) {
+      onPosition({ coords: { latitude: 38.8895, longitude: -77.0353, accuracy: 12 } });
+      return { remove: jest.fn() };
+    },
+  };
+});
