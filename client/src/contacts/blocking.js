@@ -3,7 +3,9 @@ import { endBlockedPeriod, startBlockedPeriod } from '../db/blocks';
 import { deleteOutboxItemsOfKind } from '../db/outbox';
 import { ItemKind } from '../messaging/constants';
 
-export function blockContact({ database, clock }, peerId) {
+export function blockContact({ calls, database, clock }, peerId) {
+  // A blocked peer's signals are dropped, including the one that would end the call.
+  calls.getCallWith(peerId)?.end('blocked');
   return database.runInTransaction(async (tx) => {
     await startBlockedPeriod(tx, peerId, clock.now());
     await deleteOutboxItemsOfKind(tx, { peerId, conversationId: peerId, kind: ItemKind.READ });
