@@ -7,6 +7,7 @@ import { Transfer } from './transfer';
 import { isUploadPending } from './upload';
 import { listPendingAttachments } from '../db/attachments';
 import { listDiscardedFiles } from '../db/discarded-files';
+import { coalesceRuns } from '../utils/coalesce-runs';
 
 const LARGE_FILE_BYTES = 1_000_000;
 
@@ -36,8 +37,6 @@ export class TransferQueue extends EventEmitter {
   #context;
   #transfers = new Map();
   #sizers = new Map();
-  #isRefreshing = false;
-  #isStale = false;
   #isStopped = false;
 
   constructor(context) {
@@ -53,22 +52,8 @@ export class TransferQueue extends EventEmitter {
     return transfer?.status ?? null;
   }
 
-  /** Applies the current rows, network and settings. Calls during a pass share one further pass. */
-  refreshTransfers() {
-    this.#isStale = true;
-    if (this.#isRefreshing) return;
-    this.#isRefreshing = true;
-    this.#context.tasks.run(async () => {
-      try {
-        while (this.#isStale && !this.#isStopped) {
-          this.#isStale = false;
-          await this.#reconcileTransfers();
-        }
-      } finally {
-        this.#isRefreshing = false;
-      }
-    });
-  }
+  /** Applies the current rows, network and settings. */
+  refreshTransfers = coalesceRuns(() => this.#context.tasks.run(() => this.#reconcileTransfers()));
 
   /** Starts every transfer again on a new network, whose speed is unknown. */
   restartTransfers() {
