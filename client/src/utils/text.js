@@ -3,6 +3,8 @@ import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export { countGraphemes };
 
+const ARABIC_LETTER_PAIR = /^([\u0620-\u06D3])([\u0620-\u06D3])/;
+const ZERO_WIDTH_NON_JOINER = '\u200C';
 const DECIMAL_DIGIT = /\p{Nd}/u;
 
 export function isWithinLimit(text, { maxLength, maxBytes }) {
@@ -25,6 +27,7 @@ export function getInitials(name) {
   return outerWords
     .map((word) => splitGraphemes(word).next().value ?? '')
     .join('')
+    .replace(ARABIC_LETTER_PAIR, `$1${ZERO_WIDTH_NON_JOINER}$2`)
     .toUpperCase();
 }
 

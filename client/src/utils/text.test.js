@@ -18,6 +18,7 @@ test('one very long grapheme exceeds the byte cap', () => {
 
 test.each([
   ['amara de la sample', 'AS'],
+  ['عمر خالد', 'ع\u200Cخ'],
   ['🇰🇪', '🇰🇪'],
   ['👨‍👩‍👧‍👦 family', '👨‍👩‍👧‍👦F'],
   ['', ''],
