@@ -105,17 +105,9 @@ export class PstnCall extends Call {
 
   #activateCall({ durationSeconds }) {
     // The server rounds up. More than a second has passed only if the first status was lost.
-    const elapsedMs = Math.max(0, durationSeconds - 1) * SECOND_MS;
-    this.enterState('connecting', { connectedAt: this.#context.clock.now() - elapsedMs });
+    const durationSec = Math.max(0, durationSeconds - 1);
+    const connectedAt = this.#context.clock.now() - durationSec * SECOND_MS;
+    this.enterState('connecting', { connectedAt, durationSec });
     this.enterState('active');
-    this.#advanceTimer();
-  }
-
-  #advanceTimer() {
-    if (this.isEnded) return;
-    const { clock } = this.#context;
-    const elapsedMs = Math.max(0, clock.now() - this.snapshot.connectedAt);
-    this.updateSnapshot({ durationSec: Math.floor(elapsedMs / SECOND_MS) });
-    clock.setTimeout(() => this.#advanceTimer(), SECOND_MS - (elapsedMs % SECOND_MS));
   }
 }

@@ -1,16 +1,12 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useEmitterSelector } from './use-emitter-selector';
-import { useLiveQuery } from './use-live-query';
 import { useAccountContext } from './use-runtime';
+import { useContact } from './use-stored-contacts';
 import { placeCall } from '../calls/outgoing-calls';
-import { getContact } from '../db/contacts';
 
 export const CALL_PATH = '/call';
-
-const CONTACT_TABLES = ['contacts'];
 
 export function openCallScreen() {
   Keyboard.dismiss();
@@ -36,8 +32,7 @@ export function useCurrentCall() {
 
 /** Returns the contact fields of a call's other party. A dialled number has only `phoneE164`. */
 export function useCallContact({ peerId, dialledNumber }) {
-  const query = useCallback((db) => getContact(db, peerId), [peerId]);
-  return useLiveQuery(query, CONTACT_TABLES).data ?? { phoneE164: dialledNumber };
+  return useContact(peerId) ?? { phoneE164: dialledNumber };
 }
 
 /** Returns `startCall(peerId, media)`, which instead returns to a call that is in progress. */

@@ -1,3 +1,4 @@
+import { establishCall, getSnapshot } from './calls';
 import { exchangeText, setUpTwoPhones } from './two-phones';
 import { DAY_MS, HOUR_MS } from '../../src/constants/time';
 import { blockContact, unblockContact } from '../../src/contacts/blocking';
@@ -123,6 +124,13 @@ test('a message written before the block arrives after the unblock', async () =>
   await simulation.advanceTime();
   await unblockBob();
   expect(await alice.listTexts(bob.userId)).toEqual(['before', 'queued']);
+});
+
+test('a block ends a call with that peer on both phones', async () => {
+  await establishCall(simulation, bob, alice);
+  await blockContact(alice.context, bob.userId);
+  await simulation.advanceTime();
+  expect([alice, bob].map((phone) => getSnapshot(phone).endReason)).toEqual(['blocked', 'failed']);
 });
 
 test('a read position queued before the block is not sent', async () => {
