@@ -59,6 +59,7 @@ test('Arabic mirrors the layout but not the keypad', async ({ createPhone, serve
   );
 
   await phone.openChat('Amara Sample');
+  await expect(phone.getField('رسالة')).toHaveCSS('text-align', 'right');
   await phone.getField('رسالة').fill('نعم');
   await phone.getButton('إرسال').click();
   await expectLeftOf(phone.getMessages().getByText('نعم'), phone.getMessages().getByText('Hello'));
