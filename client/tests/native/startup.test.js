@@ -10,6 +10,8 @@ const startProductionRuntime = () =>
   startRuntime(() => createNativeAdapters('https://pipit.example'));
 
 test('a fresh install opens at Welcome', async () => {
+  // expo-router's drawer uses the deprecated InteractionManager.
+  jest.spyOn(console, 'warn').mockImplementation();
   const runtime = await startProductionRuntime();
   render(<AppRoot getRuntime={async () => runtime} routes={getMockContext('client/app')} />);
   expect(await screen.findByText('Welcome to Pipit', {}, { timeout: 240_000 })).toBeOnTheScreen();
