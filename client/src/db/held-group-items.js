@@ -21,9 +21,12 @@ export function deleteHeldItem(db, id) {
   return db.run('DELETE FROM heldGroupItems WHERE id = ?', [id]);
 }
 
+/** Items of `exceptKinds` are kept if their group is known. Anyone can name an unknown one. */
 export function deleteItemsHeldBefore(db, time, exceptKinds) {
   return db.run(
-    'DELETE FROM heldGroupItems WHERE heldAt < ? AND kind NOT IN (SELECT value FROM json_each(?))',
+    `DELETE FROM heldGroupItems WHERE heldAt < ?
+       AND (kind NOT IN (SELECT value FROM json_each(?))
+         OR groupId NOT IN (SELECT id FROM groupStates))`,
     [time, JSON.stringify(exceptKinds)],
   );
 }

@@ -2,6 +2,7 @@ import { createOfflineUsers, setUpGroup } from './group-phones';
 import { DAY_MS } from '../../src/constants/time';
 import { listMessageRecipients } from '../../src/db/deliveries';
 import { getAudience, resolveConversationId } from '../../src/messaging/addressing';
+import { ItemKind } from '../../src/messaging/constants';
 import {
   addMembers,
   leaveGroup,
@@ -194,4 +195,17 @@ describe('when Chloe has not yet learned that Diego was added', () => {
     await fixture.connectPhones(alice);
     expect(appliedFields).toEqual([['👍']]);
   });
+});
+
+test('a control item for a group that stays unknown is dropped after 30 days', async () => {
+  const { simulation, chloe, diego } = fixture;
+  const listHeldItems = () => chloe.context.database.getAll('SELECT id FROM heldGroupItems');
+  const scope = [new Uint8Array(6), 1];
+  const item = { kind: ItemKind.GROUP_LEAVE, conversationId: chloe.userId, scope, fields: [1] };
+  const { database, outbox } = diego.context;
+  await database.runInTransaction((tx) => outbox.enqueueItem(tx, chloe.userId, item));
+  await simulation.advanceTime();
+  expect(await listHeldItems()).toHaveLength(1);
+  await simulation.advanceTime(32 * DAY_MS);
+  expect(await listHeldItems()).toEqual([]);
 });
