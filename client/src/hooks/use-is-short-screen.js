@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_FULL_LAYOUT_HEIGHT = 720;
 
-/** Returns whether illustrations must give way so that the text and the controls fit. */
+/** Returns whether the screen, for the user's text size, needs a compact layout. */
 export function useIsShortScreen() {
-  return useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / Math.max(1, fontScale) < MIN_FULL_LAYOUT_HEIGHT;
 }

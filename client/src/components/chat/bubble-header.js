@@ -4,11 +4,10 @@ import { View } from 'react-native';
 
 import { Quote } from './quote';
 import { STATUS_TONES } from './status-icon';
+import { PICTURE_KINDS } from '../../hooks/use-shared-media';
 import { SenderName } from '../groups/message-sender';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-
-const PICTURE_KINDS = ['image', 'video'];
 
 export function isReplyOrForward(message) {
   return Boolean(message.quote || message.isForwarded);

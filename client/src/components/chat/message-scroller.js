@@ -12,7 +12,6 @@ import { useAccountContext } from '../../hooks/use-runtime';
 
 const ANCHORING = { startRenderingFromBottom: true };
 const AUTOSCROLL_ANCHORING = { ...ANCHORING, autoscrollToBottomThreshold: END_THRESHOLD };
-const CONTENT_STYLE = { paddingBottom: 10 };
 
 /** Renders the loaded page of `history`. `navigation` is its result of useMessageNavigation. */
 export function MessageScroller({ conversation, unreadSummary, history, navigation }) {
@@ -27,6 +26,7 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
     [messages, clock, unreadSummary],
   );
   const anchorIndex = messages.findIndex(({ id }) => id === anchorId);
+  const lastMessageId = messages.at(-1)?.id;
 
   const renderRow = useCallback(
     ({ item: row }) => (
@@ -36,9 +36,11 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
           conversation={conversation}
           isHighlighted={row.message.id === highlightedId}
         />
+        {/* FlashList ignores content padding when it aligns a short list with the bottom. */}
+        {row.message.id === lastMessageId && <View className="h-2.5" />}
       </EntryMotion>
     ),
-    [conversation, highlightedId, newMessageIds],
+    [conversation, highlightedId, lastMessageId, newMessageIds],
   );
 
   function recordScrollPosition() {
@@ -68,7 +70,6 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
         onEndReached={history.loadNewerMessages}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={CONTENT_STYLE}
       />
       {!isAtEnd && <ScrollToLatestButton unseenCount={unseenCount} onPress={scrollToLatest} />}
     </View>

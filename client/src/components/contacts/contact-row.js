@@ -16,16 +16,20 @@ const ROW = 'min-h-[60px] flex-row items-center gap-3 px-4 py-2';
 export function ContactRow({ contact, label, description, children, ...props }) {
   const Container = props.onPress ? Touchable : View;
   const name = getContactName(contact);
+  const title = label ?? name;
+  const subtitle = description ?? formatPhoneNumber(contact.phoneE164 ?? '');
   return (
     <Container className={ROW} {...props}>
       <Avatar id={contact.userId} name={name} avatarRef={contact.avatarRef} size={44} />
       <View className="flex-1 items-start">
         <Text weight="600" numberOfLines={1}>
-          {label ?? name}
+          {title}
         </Text>
-        <Text variant="small" color="text-muted" numberOfLines={description ? undefined : 1}>
-          {description ?? formatPhoneNumber(contact.phoneE164 ?? '')}
-        </Text>
+        {subtitle !== title && (
+          <Text variant="small" color="text-muted">
+            {subtitle}
+          </Text>
+        )}
       </View>
       {children}
     </Container>

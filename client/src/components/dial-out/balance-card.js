@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { countAffordableMinutes } from '../../credit/pricing';
 import { useFormat } from '../../hooks/use-format';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -46,6 +47,14 @@ export function BalanceCard({ credit, rate, onTopUp }) {
 export function LowBalanceCard({ credit, rate, onTopUp }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const isShortScreen = useIsShortScreen();
+  if (isShortScreen) {
+    // The full card would push the number out of view.
+    const action = { label: t('topUp.title'), onPress: onTopUp };
+    return (
+      <Banner tone="warning" icon={Wallet} message={t('dialOut.lowBalanceTitle')} action={action} />
+    );
+  }
   return (
     <View className="rounded-card bg-warning-container pb-3">
       <Banner

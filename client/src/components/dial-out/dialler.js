@@ -11,6 +11,7 @@ import { ScrollView, View } from 'react-native';
 import { BalanceCard, LowBalanceCard } from './balance-card';
 import { Key, Keypad } from './keypad';
 import { NumberDisplay } from './number-display';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
@@ -36,13 +37,14 @@ function CreditStatus({ dialler }) {
 }
 
 function EncryptionNotice() {
+  const variant = useIsShortScreen() ? 'caption' : 'small';
   return (
-    <View className="flex-row items-center justify-center gap-3 px-4">
+    <View className="flex-row items-center justify-center gap-2">
       <Icon as={LockOpen} color="text-muted" size={20} />
-      <Text variant="small" color="text-muted" className="shrink">
+      <Text variant={variant} weight="400" color="text-muted" className="max-w-[280px] shrink">
         <Trans
           i18nKey="dialOut.notEncrypted"
-          components={{ bold: <Text variant="small" weight="600" /> }}
+          components={{ bold: <Text variant={variant} weight="600" /> }}
         />
       </Text>
     </View>

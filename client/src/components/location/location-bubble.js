@@ -55,10 +55,12 @@ export function LocationBubble({ message, conversation }) {
           )}
         </View>
       </View>
-      <View className={`flex-row items-center justify-between gap-1.5 border-t ${border}`}>
+      <View className={`flex-row flex-wrap items-center gap-x-1.5 border-t ${border}`}>
         {/* The key closes an open map when the list recycles this bubble. */}
         <MapLink key={message.id} position={position} title={title} color={linkColor} />
-        <MessageMeta message={message} tone={tone} />
+        <View className="-mt-2 ms-auto py-2">
+          <MessageMeta message={message} tone={tone} />
+        </View>
       </View>
     </Bubble>
   );

@@ -53,7 +53,7 @@ export function MapLink({ position, title, color = 'primary' }) {
     : mapsApp;
   return (
     <>
-      <Touchable className="min-h-11 shrink flex-row items-center gap-1.5" onPress={onPress}>
+      <Touchable className="min-h-11 max-w-full flex-row items-center gap-1.5" onPress={onPress}>
         <Text variant="small" weight="600" color={color} className="shrink">
           {label}
         </Text>

@@ -30,10 +30,16 @@ function Tile({ name, onPress }) {
   const { icon, fill, color } = TILES[name];
   return (
     <Touchable className="flex-1 gap-1.5" onPress={onPress}>
-      <View className={`h-16 items-center justify-center rounded-card ${fill}`}>
+      <View className={`mx-1 h-16 items-center justify-center rounded-card ${fill}`}>
         <Icon as={icon} color={color} size={26} />
       </View>
-      <Text variant="small" weight="500" className="text-center">
+      <Text
+        variant="small"
+        weight="500"
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        className="text-center"
+      >
         {t(`media.sheet.${name}`)}
       </Text>
     </Touchable>
@@ -79,7 +85,7 @@ export function AttachmentSheet({ conversation, onClose }) {
       onClose={onClose}
     >
       <ErrorBanner error={picker.error} />
-      <View className="flex-row gap-2">
+      <View className="-mx-1 flex-row">
         <Tile name="camera" onPress={() => openRoute('camera')} />
         <Tile name="gallery" onPress={() => picker.run(chooseFromGallery)} />
         <Tile name="document" onPress={() => picker.run(chooseDocument)} />

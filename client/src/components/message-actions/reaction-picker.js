@@ -28,7 +28,7 @@ export function ReactionPicker({ conversation, selectedEmoji, onSelect }) {
   );
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap gap-y-1">
+      <View className="-mx-3 flex-row flex-wrap gap-y-1">
         {(isExpanded ? ALL_EMOJI : COMMON_EMOJI).map((emoji) => {
           const isSelected = emoji === selectedEmoji;
           const fill = isSelected

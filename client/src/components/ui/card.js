@@ -30,7 +30,10 @@ export function RowCard({ className, children }) {
   );
 }
 
-/** A row with an icon tile, for cards and sheets. Tappable if it has `onPress`. */
+/**
+ * A row with an icon tile, for cards and sheets. Tappable if it has `onPress`. `value`, and
+ * `children` before a chevron, move below the label if they do not fit beside it.
+ */
 export function MenuRow({
   icon,
   label,
@@ -65,11 +68,15 @@ export function MenuRow({
             {value}
           </Text>
         )}
+        {hasChevron && children}
       </View>
-      <View className="-ms-1.5 flex-row items-center gap-1.5">
-        {children}
-        {hasChevron && <Icon as={ChevronRight} color="text-muted" size={18} />}
-      </View>
+      {hasChevron ? (
+        <View className="-ms-1.5">
+          <Icon as={ChevronRight} color="text-muted" size={18} />
+        </View>
+      ) : (
+        children
+      )}
     </Container>
   );
 }
