@@ -1,13 +1,13 @@
+import { fileCrypto } from './file-crypto';
 import { DiskFileStorage, MemoryFileStorage } from './file-storage';
 import { ObservableValue } from './observable-value';
 import { SecureStore } from './secure-store';
 import { SqliteStorage } from './sqlite-storage';
 import { FakeWebRtc } from './web-rtc';
-import { FakeCallAudio, FakeForegroundService } from '../fakes/call-devices';
 import { createHttpClient } from '../../client/src/api/http-client';
 import { openRelaySocket } from '../../client/src/sockets/relay-socket';
 import { systemClock } from '../../client/src/utils/clock';
-import { fileCrypto } from './file-crypto';
+import { FakeCallAudio, FakeForegroundService } from '../fakes/call-devices';
 
 /**
  * Returns the adapters of a headless phone. Its data is in `dataDirectory`, or else in memory.
