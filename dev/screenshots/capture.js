@@ -1,14 +1,15 @@
 import path from 'node:path';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-// Longer than the longest transition.
-const SETTLE_MS = 500;
+import { expectAccessibleScreen } from '../../client/e2e/support/accessibility';
+import { test } from '../../client/e2e/support/fixtures';
 
-/** Saves the screen of `phone` as `<name>-dark.png` and `<name>-light.png`. */
-export async function captureScreen({ page }, name) {
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`) });
-  }
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const TIMEOUT_PER_SCREEN_MS = 30_000;
+
+/** Checks the screen of `phone` in each display mode, and saves it as `<name>-<mode>.png`. */
+export function captureScreen(phone, name) {
+  test.setTimeout(test.info().timeout + TIMEOUT_PER_SCREEN_MS);
+  return expectAccessibleScreen(phone, name, (modeName) =>
+    phone.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}-${modeName}.png`) }),
+  );
 }

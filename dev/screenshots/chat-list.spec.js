@@ -1,13 +1,9 @@
 import { captureScreen } from './capture';
+import { createPhotoFile } from './sample-media';
 import { openChatMenu, runChatAction, sendTextsToPhone } from '../../client/e2e/support/chat-list';
 import { expect, test } from '../../client/e2e/support/fixtures';
 import { inviteToGroup } from '../../client/e2e/support/groups';
-import {
-  attachFiles,
-  createImageFile,
-  sendDocumentFile,
-  sendPreview,
-} from '../../client/e2e/support/media';
+import { attachFiles, sendDocumentFile, sendPreview } from '../../client/e2e/support/media';
 import { sendDocument } from '../testing/attachments';
 import { sendVoiceNote } from '../testing/voice-notes';
 
@@ -25,7 +21,7 @@ test('chat list, search and info screens', async ({ createPhone, server }) => {
   await sendVoiceNote(ben, userId);
 
   await phone.openChat('Chloe Demo');
-  await attachFiles(phone, 'Gallery', await createImageFile(phone, 800, 600));
+  await attachFiles(phone, 'Gallery', await createPhotoFile(phone, 'lighthouse'));
   await sendPreview(phone);
   await sendDocumentFile(phone, 'April rota.pdf', Buffer.alloc(48_000));
   await phone.getField('Message').fill('How about Friday instead?');

@@ -1,7 +1,8 @@
 import { captureScreen } from './capture';
+import { createPhotoFile } from './sample-media';
 import { expect, test } from '../../client/e2e/support/fixtures';
 import { getCandidate, inviteToGroup } from '../../client/e2e/support/groups';
-import { attachFiles, createImageFile, sendPreview } from '../../client/e2e/support/media';
+import { attachFiles, sendPreview } from '../../client/e2e/support/media';
 import {
   getReactionOption,
   openChatWithBen,
@@ -14,6 +15,12 @@ import { deleteMessageForEveryone } from '../../client/src/messaging/actions/del
 import { sendReaction } from '../../client/src/messaging/actions/reactions';
 import { sendMessage } from '../../client/src/messaging/outgoing-messages';
 import { sendReply } from '../testing/message-actions';
+
+const PACKING_LIST = [
+  ...['Sleeping bags', 'Two mats', 'The stove', 'Spare gas', 'Matches', 'A pot', 'Mugs', 'Coffee'],
+  ...['Rice', 'Tinned beans', 'Oranges', 'Water for two days', 'The map', 'A torch', 'Batteries'],
+  ...['Plasters', 'Sun cream', 'Rain jackets', 'Dry socks', 'Rope', 'Bin bags', 'Playing cards'],
+];
 
 test('message actions', async ({ createPhone, server }) => {
   const { phone, ben, userId } = await openChatWithBen({ createPhone, server });
@@ -54,7 +61,11 @@ test('message actions', async ({ createPhone, server }) => {
   await captureScreen(phone, 'actions-more-reactions');
   await getReactionOption(phone, '😍').click();
   await runMessageAction(phone, 'Clear skies', 'Reply');
-  await attachFiles(phone, 'Gallery', await createImageFile(phone, 640, 300));
+  await attachFiles(
+    phone,
+    'Gallery',
+    await createPhotoFile(phone, 'lake', { width: 640, height: 300 }),
+  );
   await sendPreview(phone);
   await saveReplyDraft(ben.context.database, proposal);
   await sendMessage(ben.context, groupId, { kind: 'sticker', details: { name: 'party' } });
@@ -69,7 +80,7 @@ test('unread divider and highlight', async ({ createPhone, server }) => {
   await phone.sendText('What do we need?');
   await phone.goBack();
   const first = await ben.sendText(userId, 'A tent');
-  for (let number = 1; number <= 25; number += 1) await ben.sendText(userId, `Item ${number}`);
+  for (const item of PACKING_LIST) await ben.sendText(userId, item);
   await sendReply(ben, first, 'The big one');
   await phone.openChat('The big one');
   await captureScreen(phone, 'actions-unread');

@@ -19,9 +19,16 @@ test('sign-up', async ({ installPhone }) => {
 test('wrong code', async ({ installPhone }) => {
   const phone = await installPhone('Riley Sample');
   const code = await phone.requestCode();
-  await phone.getField('6-digit code').fill(code === '481207' ? '481208' : '481207');
-  await expect(phone.getText('That code isn’t right')).toBeVisible();
+  await captureScreen(phone, 'onboarding-code');
+  const wrongCodes = [...'012345'].map((digit) => `48120${digit}`).filter((text) => text !== code);
+  for (const wrongCode of wrongCodes.slice(0, 4)) {
+    await phone.getField('6-digit code').fill(wrongCode);
+    await expect(phone.getText('That code isn’t right')).toBeVisible();
+  }
   await captureScreen(phone, 'onboarding-wrong-code');
+  await phone.getField('6-digit code').fill(wrongCodes[4]);
+  await phone.getButton(/^Try again in/).waitFor();
+  await captureScreen(phone, 'onboarding-code-wait');
 });
 
 test('second phone', async ({ createPhone, installPhone }) => {
@@ -34,4 +41,18 @@ test('second phone', async ({ createPhone, installPhone }) => {
   await oldPhone.getField('Phone number').fill('202 555 0199');
   await oldPhone.getButton('Send code').click();
   await captureScreen(oldPhone, 'onboarding-other-number');
+});
+
+test('an unreadable keychain', async ({ installPhone }) => {
+  const phone = await installPhone('Riley Sample');
+  await phone.page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function readItem(key) {
+      if (key === 'identitySecretKey') throw new Error(`Cannot read ${key}.`);
+      return getItem.call(this, key);
+    };
+  });
+  await phone.page.reload();
+  await phone.getButton('Try again').waitFor();
+  await captureScreen(phone, 'startup-error');
 });

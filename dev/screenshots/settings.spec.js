@@ -1,4 +1,5 @@
 import { captureScreen } from './capture';
+import { createPhotoFile, denyCamera } from './sample-media';
 import { expect, test } from '../../client/e2e/support/fixtures';
 import {
   acceptSender,
@@ -26,7 +27,12 @@ test('settings', async ({ createPhone, server }) => {
   await captureScreen(phone, 'settings');
   await captureSubscreen(phone, 'Riley Sample', 'settings-profile');
   await captureSubscreen(phone, 'Auto-download', 'settings-auto-download');
-  await captureSubscreen(phone, 'Storage', 'settings-storage');
+  await phone.getRow('Storage').click();
+  await captureScreen(phone, 'settings-storage');
+  await phone.getButton('Clear all media').click();
+  await captureScreen(phone, 'settings-clear-media');
+  await phone.getButton('Cancel').click();
+  await phone.goBack();
   await captureSubscreen(phone, 'Blocked', 'settings-blocked-empty');
   await captureSubscreen(phone, 'Delete account', 'settings-delete-account');
   await phone.getRow('Appearance').click();
@@ -43,14 +49,15 @@ test('safety number', async ({ createPhone, server }) => {
   await captureScreen(phone, 'privacy-safety-numbers');
   await phone.getRow('Amara Sample').click();
   await captureScreen(phone, 'privacy-safety-number');
-  await phone.page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Permission denied'));
-  });
+  await denyCamera(phone);
   await phone.getButton('Scan Amara’s code').click();
   await expect(phone.getButton('Open settings')).toBeVisible();
   await captureScreen(phone, 'privacy-scanner-denied');
   await closeScanner();
-  await setCameraImage(phone, await phone.page.getByTestId('safety-number').screenshot());
+  await setCameraImage(
+    phone,
+    (await createPhotoFile(phone, 'portrait', { width: 640, height: 640 })).buffer,
+  );
   await phone.getButton('Scan Amara’s code').click();
   await captureScreen(phone, 'privacy-scanner');
   await closeScanner();
