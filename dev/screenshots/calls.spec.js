@@ -38,6 +38,7 @@ test('voice calls and the Calls log', async ({ createPhone }) => {
   await amara.getButton('Minimise call').click();
   await captureScreen(amara, 'call-minimised');
   await endCall(ben);
+  await amara.getButton(/^Return to/).waitFor({ state: 'hidden' });
 
   await amara.getButton('Video call').click();
   await ben.getButton('Decline').click();

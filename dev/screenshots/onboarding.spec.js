@@ -43,8 +43,8 @@ test('second phone', async ({ createPhone, installPhone }) => {
   await captureScreen(oldPhone, 'onboarding-other-number');
 });
 
-test('an unreadable keychain', async ({ installPhone }) => {
-  const phone = await installPhone('Riley Sample');
+test('an unreadable keychain', async ({ createPhone }) => {
+  const phone = await createPhone('Riley Sample');
   await phone.page.addInitScript(() => {
     const { getItem } = Storage.prototype;
     Storage.prototype.getItem = function readItem(key) {

@@ -47,7 +47,7 @@ export function HeldRecordingBar() {
       <RecordingMeter />
       <View className="shrink flex-row items-center">
         <Icon as={ChevronLeft} color="text-muted" size={16} />
-        <Text variant="small" color="text-muted" numberOfLines={2} className="shrink">
+        <Text variant="caption" color="text-muted" numberOfLines={2} className="shrink">
           {t('voice.slideToCancel')}
         </Text>
       </View>
