@@ -11,7 +11,7 @@ import { TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 
 function Cell(textProps) {
   return (
-    <View className="w-[27%] items-end ps-1">
+    <View className="w-1/4 items-end">
       <Text variant="preview" style={TABULAR_DIGITS_STYLE} {...textProps} />
     </View>
   );
