@@ -11,18 +11,28 @@ import {
 
 const senderOptions = { permissions: ['camera', 'microphone'] };
 
+/** In a browser, expo-camera reports that it is ready before its first frame. */
+async function pressShutter(phone, label) {
+  await phone.page.waitForFunction(() =>
+    [...document.querySelectorAll('video')].some(
+      (video) => video.srcObject && video.currentTime > 0.5,
+    ),
+  );
+  await phone.getButton(label).click();
+}
+
 test('the camera sends a photo and a video', async ({ createPhone }) => {
   const [amara, ben] = await createChatPair(createPhone, { senderOptions });
   await openCamera(amara);
-  await amara.getButton('Take photo').click();
+  await pressShutter(amara, 'Take photo');
   await amara.getButton('Retake').click();
-  await amara.getButton('Take photo').click();
+  await pressShutter(amara, 'Take photo');
   await sendPreview(amara);
   await expect(ben.getButton('Open photo')).toBeVisible();
 
   await openCamera(amara);
   await amara.page.getByRole('radio', { name: 'Video · 60 s' }).click();
-  await amara.getButton('Record video').click();
+  await pressShutter(amara, 'Record video');
   await expect(amara.page.getByRole('timer')).not.toHaveText(/^0:0[01]/);
   await amara.getButton('Stop recording').click();
   await sendPreview(amara);
