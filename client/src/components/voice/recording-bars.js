@@ -43,7 +43,7 @@ function RecordingMeter() {
 export function HeldRecordingBar() {
   const { t } = useTranslation();
   return (
-    <View className="absolute inset-0 flex-row items-center justify-between gap-2 bg-surface pe-20 ps-2.5">
+    <View className="absolute inset-x-0 -bottom-2 -top-2 flex-row items-center justify-between gap-2 bg-surface pe-20 ps-2.5">
       <RecordingMeter />
       <View className="shrink flex-row items-center">
         <Icon as={ChevronLeft} color="text-muted" size={16} />
@@ -51,14 +51,14 @@ export function HeldRecordingBar() {
           {t('voice.slideToCancel')}
         </Text>
       </View>
-      <View className="absolute inset-x-0 bottom-full items-center pb-5">
+      <View className="absolute inset-x-0 bottom-full items-center pb-3">
         <View className="rounded-full bg-text px-3 py-1.5">
           <Text variant="caption" weight="600" color="surface">
             {t('voice.releaseToSend')}
           </Text>
         </View>
       </View>
-      <View className="absolute bottom-full end-3 pb-10">
+      <View className="absolute bottom-full end-3 pb-8">
         <View className="w-11 items-center gap-1.5 rounded-full border border-border bg-surface py-4">
           <Icon as={Lock} color="text-muted" size={18} />
           <Icon as={ChevronUp} color="text-muted" size={18} />
