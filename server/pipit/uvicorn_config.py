@@ -23,6 +23,8 @@ def create_uvicorn_config(app: FastAPI, settings: Settings, **options: Any) -> u
         ws_per_message_deflate=False,
         server_header=False,
         date_header=False,
+        # React Native's HTTP clients would write tokens and profiles to an unencrypted disk cache.
+        headers=[("Cache-Control", "no-store")],
         # A new TLS connection costs more than most requests.
         timeout_keep_alive=120,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,

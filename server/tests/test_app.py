@@ -49,6 +49,11 @@ async def test_shutdown_closes_sockets_and_finishes_requests(app, settings, gate
         assert (socket.websocket.close_code, (await request).status_code) == (1012, 204)
 
 
+async def test_profile_response_forbids_caching(client, alice, bob):
+    response = await client.get("/users", params={"ids": bob.id}, headers=alice.headers)
+    assert (response.status_code, response.headers["Cache-Control"]) == (200, "no-store")
+
+
 async def test_oversized_body_is_refused(client):
     response = await client.post("/auth/code", json={"phoneE164": "1" * 100_000})
     assert response.status_code == 413

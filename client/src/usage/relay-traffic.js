@@ -7,7 +7,7 @@ import {
 } from './traffic';
 
 const UPGRADE_REQUEST_BYTES = 260;
-const UPGRADE_RESPONSE_BYTES = 130;
+const UPGRADE_RESPONSE_BYTES = 155;
 // Only a client masks its WebSocket frames.
 const MASK_BYTES = 4;
 const MAX_SHORT_FRAME_BYTES = 125;

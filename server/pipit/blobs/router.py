@@ -85,7 +85,7 @@ async def download_blob(
 ) -> StreamingResponse:
     blob = await service.get_readable_blob(session, storage, blob_key, user.id)
     byte_range = parse_range(range_header or "bytes=0-", blob.size_bytes)
-    headers = {"Cache-Control": "no-store", "Content-Length": str(len(byte_range))}
+    headers = {"Content-Length": str(len(byte_range))}
     if range_header:
         headers["Content-Range"] = f"bytes {byte_range[0]}-{byte_range[-1]}/{blob.size_bytes}"
     content = storage.read_range(blob_key, byte_range)
