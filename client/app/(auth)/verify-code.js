@@ -86,20 +86,19 @@ export default function VerifyCodeScreen() {
             />
           </View>
         </View>
-        <ShakeOnError error={entry.error}>
+        <ShakeOnError error={entry.error ?? isLocked}>
           <CodeInput
             code={entry.code}
             isInvalid={isLocked || entry.error?.code === 'wrong_code'}
             onChangeCode={entry.changeCode}
           />
         </ShakeOnError>
-        {isLocked && (
-          <Banner
-            tone="error"
-            title={t('verifyCode.lockedTitle')}
-            message={t('verifyCode.lockedDescription')}
-          />
-        )}
+        <Banner
+          isVisible={isLocked}
+          tone="error"
+          title={t('verifyCode.lockedTitle')}
+          message={t('verifyCode.lockedDescription')}
+        />
         <ErrorBanner error={entry.error} />
         <ResendAction entry={entry} />
       </FormBody>

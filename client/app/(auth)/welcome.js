@@ -10,6 +10,7 @@ import { PhoneNumberField } from '../../src/components/phone-number/phone-number
 import { Banner, ErrorBanner } from '../../src/components/ui/banner';
 import { Button } from '../../src/components/ui/button';
 import { Icon } from '../../src/components/ui/icon';
+import { Presence } from '../../src/components/ui/presence';
 import { FormBody, Screen } from '../../src/components/ui/screen';
 import { ConfirmSheet } from '../../src/components/ui/sheet';
 import { Text } from '../../src/components/ui/text';
@@ -91,17 +92,19 @@ export default function WelcomeScreen() {
           />
         </View>
       </FormBody>
-      {isConfirmingErase && (
-        <ConfirmSheet
-          title={t('welcome.otherNumber.title')}
-          description={t('welcome.otherNumber.description', {
-            number: formatPhoneNumber(storedNumber),
-          })}
-          confirmLabel={t('welcome.otherNumber.confirm')}
-          onConfirm={sendCode.run}
-          onClose={() => setIsConfirmingErase(false)}
-        />
-      )}
+      <Presence>
+        {isConfirmingErase && (
+          <ConfirmSheet
+            title={t('welcome.otherNumber.title')}
+            description={t('welcome.otherNumber.description', {
+              number: formatPhoneNumber(storedNumber),
+            })}
+            confirmLabel={t('welcome.otherNumber.confirm')}
+            onConfirm={sendCode.run}
+            onClose={() => setIsConfirmingErase(false)}
+          />
+        )}
+      </Presence>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { DataSaverRow } from '../../src/components/settings/data-saver-row';
 import { SettingsPage } from '../../src/components/settings/settings-page';
 import { Button } from '../../src/components/ui/button';
 import { RowCard } from '../../src/components/ui/card';
+import { Presence } from '../../src/components/ui/presence';
 import { Text } from '../../src/components/ui/text';
 import { BudgetRow } from '../../src/components/usage/budget-row';
 import { BudgetSheet } from '../../src/components/usage/budget-sheet';
@@ -40,8 +41,8 @@ export default function DataUsageScreen() {
           {t('note')}
         </Text>
       </SettingsPage>
-      {openSheet === 'budget' && <BudgetSheet onClose={closeSheet} />}
-      {openSheet === 'reset' && <ResetSheet onClose={closeSheet} />}
+      <Presence>{openSheet === 'budget' && <BudgetSheet onClose={closeSheet} />}</Presence>
+      <Presence>{openSheet === 'reset' && <ResetSheet onClose={closeSheet} />}</Presence>
     </>
   );
 }

@@ -6,6 +6,8 @@ import { TestServer } from '../../../dev/testing/test-server';
 
 export { expect };
 
+const EXITING_SELECTOR = '[data-testid=presence][aria-hidden=true]:visible';
+
 export const test = baseTest.extend({
   /** Settings for the server. A file that changes them gets a server of its own. */
   serverEnv: [{}, { scope: 'worker', option: true }],
@@ -36,6 +38,8 @@ export const test = baseTest.extend({
         });
         const page = await context.newPage();
         page.on('pageerror', (error) => pageErrors.push(error));
+        // Before each action and assertion, waits until a closed sheet or banner has unmounted.
+        await page.addLocatorHandler(page.locator(EXITING_SELECTOR).first(), () => {});
         await page.goto('/');
         return new Phone({ page, server, name, phoneE164 });
       },

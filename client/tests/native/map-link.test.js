@@ -11,7 +11,7 @@ import { RuntimeContext } from '../../src/hooks/use-runtime';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
-jest.mock('expo-router', () => ({}));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const POSITION = { latitude: 38.8895, longitude: -77.0353, accuracyM: 12 };
 

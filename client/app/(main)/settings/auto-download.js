@@ -48,13 +48,12 @@ export default function AutoDownloadScreen() {
         )}
       </RowCard>
       <AutoDownloadExamples />
-      {dataSaver && (
-        <Banner
-          tone="data"
-          icon={Feather}
-          message={t('dataSaverNote', { size: formatBytes(DATA_SAVER_MAX_BYTES) })}
-        />
-      )}
+      <Banner
+        isVisible={dataSaver}
+        tone="data"
+        icon={Feather}
+        message={t('dataSaverNote', { size: formatBytes(DATA_SAVER_MAX_BYTES) })}
+      />
     </SettingsPage>
   );
 }

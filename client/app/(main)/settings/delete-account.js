@@ -15,6 +15,7 @@ import { UndeliveredWarning } from '../../../src/components/settings/undelivered
 import { ErrorBanner } from '../../../src/components/ui/banner';
 import { Button } from '../../../src/components/ui/button';
 import { MenuRow } from '../../../src/components/ui/card';
+import { Presence } from '../../../src/components/ui/presence';
 import { ConfirmSheet } from '../../../src/components/ui/sheet';
 import { useAsyncAction } from '../../../src/hooks/use-async-action';
 import { useAccount, useAccountContext } from '../../../src/hooks/use-runtime';
@@ -61,19 +62,21 @@ export default function DeleteAccountScreen() {
         label={t('start')}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('confirmTitle')}
-          description={t('confirmDescription', { number: formatPhoneNumber(identity.phoneE164) })}
-          confirmLabel={t('confirm')}
-          isLoading={deleteAccount.isPending}
-          onConfirm={deleteAccount.run}
-          onClose={closeSheet}
-        >
-          <UndeliveredWarning />
-          <ErrorBanner error={deleteAccount.error} />
-        </ConfirmSheet>
-      )}
+      <Presence>
+        {isConfirming && (
+          <ConfirmSheet
+            title={t('confirmTitle')}
+            description={t('confirmDescription', { number: formatPhoneNumber(identity.phoneE164) })}
+            confirmLabel={t('confirm')}
+            isLoading={deleteAccount.isPending}
+            onConfirm={deleteAccount.run}
+            onClose={closeSheet}
+          >
+            <UndeliveredWarning />
+            <ErrorBanner error={deleteAccount.error} />
+          </ConfirmSheet>
+        )}
+      </Presence>
     </SettingsPage>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ClearMediaSheet } from '../../../src/components/settings/clear-media-sheet';
 import { StorageList } from '../../../src/components/settings/storage-list';
 import { Header } from '../../../src/components/ui/header';
+import { Presence } from '../../../src/components/ui/presence';
 import { Screen } from '../../../src/components/ui/screen';
 
 export default function StorageScreen() {
@@ -13,12 +14,14 @@ export default function StorageScreen() {
     <Screen className="bg-background">
       <Header title={t('settings.storage.title')} />
       <StorageList onClear={(conversation) => setClearRequest({ conversation })} />
-      {clearRequest && (
-        <ClearMediaSheet
-          conversation={clearRequest.conversation}
-          onClose={() => setClearRequest(null)}
-        />
-      )}
+      <Presence>
+        {clearRequest && (
+          <ClearMediaSheet
+            conversation={clearRequest.conversation}
+            onClose={() => setClearRequest(null)}
+          />
+        )}
+      </Presence>
     </Screen>
   );
 }

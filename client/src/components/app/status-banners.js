@@ -11,17 +11,20 @@ export function StatusBanners({ className }) {
   const { connection, hasStorageError } = useSelector((state) => state.status);
   return (
     <>
-      {connection === 'offline' && (
-        <Banner
-          tone="warning"
-          icon={CloudOff}
-          message={t('status.offline')}
-          className={className}
-        />
-      )}
-      {hasStorageError && (
-        <Banner tone="error" icon={HardDrive} message={t('errors.storage')} className={className} />
-      )}
+      <Banner
+        isVisible={connection === 'offline'}
+        tone="warning"
+        icon={CloudOff}
+        message={t('status.offline')}
+        className={className}
+      />
+      <Banner
+        isVisible={hasStorageError}
+        tone="error"
+        icon={HardDrive}
+        message={t('errors.storage')}
+        className={className}
+      />
     </>
   );
 }

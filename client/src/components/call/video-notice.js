@@ -70,8 +70,12 @@ export function VideoNotice({ call, snapshot }) {
       <Banner tone="info" icon={VideoOff} message={t('call.video.declinedByPeer', { name })} />
     );
   }
-  if (state === 'active' && video.isAwaitingPeer) {
-    return <Banner tone="info" icon={Video} message={t('call.video.awaitingPeer', { name })} />;
-  }
-  return null;
+  return (
+    <Banner
+      isVisible={state === 'active' && video.isAwaitingPeer}
+      tone="info"
+      icon={Video}
+      message={t('call.video.awaitingPeer', { name })}
+    />
+  );
 }

@@ -12,6 +12,7 @@ import { UndeliveredWarning } from '../settings/undelivered-warning';
 import { Banner, ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { MenuRow } from '../ui/card';
+import { Presence } from '../ui/presence';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 
@@ -59,15 +60,17 @@ export function DeleteChatRow({ conversation }) {
         label={t('deleteChat.label')}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <Sheet title={title} onClose={closeSheet}>
-          <DeleteChatForm
-            conversation={conversation}
-            onClose={closeSheet}
-            onDeleted={() => router.dismissTo('/')}
-          />
-        </Sheet>
-      )}
+      <Presence>
+        {isSheetOpen && (
+          <Sheet title={title} onClose={closeSheet}>
+            <DeleteChatForm
+              conversation={conversation}
+              onClose={closeSheet}
+              onDeleted={() => router.dismissTo('/')}
+            />
+          </Sheet>
+        )}
+      </Presence>
     </>
   );
 }

@@ -20,6 +20,7 @@ import {
 import { ActionTile } from '../groups/action-tile';
 import { ErrorBanner } from '../ui/banner';
 import { MenuRow } from '../ui/card';
+import { Presence } from '../ui/presence';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 
@@ -66,16 +67,20 @@ export function MuteTile({ conversation }) {
         label={t(isMuted ? 'mute.unmute' : 'mute.mute')}
         onPress={isMuted ? unmuting.run : () => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <Sheet title={t('mute.title', { name })} onClose={closeSheet}>
-          <MuteForm conversation={conversation} onClose={closeSheet} />
-        </Sheet>
-      )}
-      {unmuting.error && (
-        <Sheet title={t('mute.unmute')} onClose={unmuting.clearError}>
-          <ErrorBanner error={unmuting.error} />
-        </Sheet>
-      )}
+      <Presence>
+        {isSheetOpen && (
+          <Sheet title={t('mute.title', { name })} onClose={closeSheet}>
+            <MuteForm conversation={conversation} onClose={closeSheet} />
+          </Sheet>
+        )}
+      </Presence>
+      <Presence>
+        {unmuting.error && (
+          <Sheet title={t('mute.unmute')} onClose={unmuting.clearError}>
+            <ErrorBanner error={unmuting.error} />
+          </Sheet>
+        )}
+      </Presence>
     </>
   );
 }

@@ -14,6 +14,7 @@ import { Button } from '../ui/button';
 import { DataChip } from '../ui/data-chip';
 import { EmptyState } from '../ui/empty-state';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../ui/floating-button';
+import { Presence } from '../ui/presence';
 import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 
@@ -68,9 +69,14 @@ export function ChatList({ conversations, error, query }) {
   return (
     <View className="flex-1">
       {query === '' ? <AllChats {...listProps} /> : <SearchResults {...listProps} query={query} />}
-      {menuConversationId && (
-        <ChatMenu conversationId={menuConversationId} onClose={() => setMenuConversationId(null)} />
-      )}
+      <Presence>
+        {menuConversationId && (
+          <ChatMenu
+            conversationId={menuConversationId}
+            onClose={() => setMenuConversationId(null)}
+          />
+        )}
+      </Presence>
     </View>
   );
 }

@@ -10,10 +10,10 @@ export function NewPhoneNotice({ className }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isNewPhone = useSelector((state) => state.profile.isNewPhone);
-  if (!isNewPhone) return null;
   const dismissNotice = () => dispatch(profileChanged({ isNewPhone: false }));
   return (
     <Banner
+      isVisible={isNewPhone}
       tone="info"
       icon={Smartphone}
       title={t('chats.newPhoneTitle')}

@@ -27,10 +27,12 @@ export function MessageField({ children, ...inputProps }) {
   );
 }
 
-export function TooLongBanner() {
+export function TooLongBanner({ isVisible }) {
   const { t } = useTranslation();
   const maxLength = useFormat().formatNumber(MESSAGE_TEXT_LIMIT.maxLength);
-  return <Banner tone="error" message={t('conversation.tooLong', { maxLength })} />;
+  return (
+    <Banner isVisible={isVisible} tone="error" message={t('conversation.tooLong', { maxLength })} />
+  );
 }
 
 /** Shows the `message` that is being answered or edited. */

@@ -57,7 +57,7 @@ export function Composer({ conversation }) {
     <View className="bg-surface">
       <View className="gap-2 px-2.5 py-2">
         <RecorderNotices />
-        {isTooLong && <TooLongBanner />}
+        <TooLongBanner isVisible={isTooLong} />
         {hasText && <SendCostChip conversation={conversation} text={body} />}
         {replyTarget && <ReplyBar target={replyTarget} onCancel={cancelReply} />}
         {recorderStatus === 'locked' && <LockedRecordingBar />}

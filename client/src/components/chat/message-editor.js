@@ -30,7 +30,7 @@ export function MessageEditor({ message, conversation, onClose }) {
     <View className="gap-2 bg-surface px-2.5 py-2">
       {body !== message.body && <DiscardGuard keyPrefix="editMessage.discard" />}
       <ErrorBanner error={submission.error} />
-      {isTooLong && <TooLongBanner />}
+      <TooLongBanner isVisible={isTooLong} />
       <SendCostChip conversation={conversation} text={body} />
       <TargetBar
         title={t('title')}

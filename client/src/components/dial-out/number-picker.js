@@ -31,10 +31,9 @@ async function listSavedNumbers(addressBook) {
   return sortContactsByName(contacts);
 }
 
-function NumberList({ onSelect }) {
+function NumberList({ query, onChangeQuery, onSelect }) {
   const { t } = useTranslation();
   const { addressBook } = useAdapters();
-  const [query, setQuery] = useState('');
   const request = useCallback(() => listSavedNumbers(addressBook), [addressBook]);
   const { value: contacts, error, retry } = useRequest(request);
   if (error) {
@@ -45,7 +44,7 @@ function NumberList({ onSelect }) {
   const emptyText = query ? t('common.noResults', { query }) : t('dialOut.noContacts');
   return (
     <>
-      <SearchField label={t('newChat.search')} value={query} onChangeText={setQuery} />
+      <SearchField label={t('newChat.search')} value={query} onChangeText={onChangeQuery} />
       <FlashList
         data={filterContacts(contacts, query)}
         keyExtractor={({ userId, savedNumber }) => `${userId} ${savedNumber}`}
@@ -64,6 +63,7 @@ function NumberList({ onSelect }) {
 export function NumberPicker({ onSelect, onClose }) {
   const { t } = useTranslation();
   const { addressBook } = useAdapters();
+  const [query, setQuery] = useState('');
   const permission = useMemo(
     () => ({
       get: async () => ({ granted: await addressBook.hasPermission() }),
@@ -76,7 +76,9 @@ export function NumberPicker({ onSelect, onClose }) {
     <ThemedModal animationType="slide" aria-label={t('dialOut.chooseContact')} onClose={onClose}>
       <Screen>
         <Header title={t('dialOut.chooseContact')} leading={<BackButton onPress={onClose} />} />
-        {permissionStatus === 'granted' && <NumberList onSelect={onSelect} />}
+        {permissionStatus === 'granted' && (
+          <NumberList query={query} onChangeQuery={setQuery} onSelect={onSelect} />
+        )}
         {permissionStatus === 'denied' && (
           <PermissionDenied permission="dialOutContacts" icon={BookUser} />
         )}

@@ -50,7 +50,9 @@ function CallNotice({ snapshot }) {
     const count = Math.max(1, maxDurationSeconds - durationSec);
     return <Banner tone="warning" icon={Wallet} message={t('dialOut.endingSoon', { count })} />;
   }
-  return hasToneFailed ? <Banner tone="error" message={t('dialOut.toneFailed')} /> : null;
+  return (
+    <Banner isVisible={Boolean(hasToneFailed)} tone="error" message={t('dialOut.toneFailed')} />
+  );
 }
 
 function ToneKeypad({ call, tones }) {

@@ -22,9 +22,12 @@ export function PendingChangeBanners({ groupId }) {
   const dismissRefusal = () => tasks.run(() => deletePendingChange(database, refusedChange.id));
   return (
     <>
-      {changes.some(({ change, errorCode }) => !change.purpose && !errorCode) && (
-        <Banner tone="warning" icon={Hourglass} message={t('groups.info.changePending')} />
-      )}
+      <Banner
+        isVisible={changes.some(({ change, errorCode }) => !change.purpose && !errorCode)}
+        tone="warning"
+        icon={Hourglass}
+        message={t('groups.info.changePending')}
+      />
       <ErrorBanner
         error={refusedChange && { code: refusedChange.errorCode }}
         action={{ label: t('common.gotIt'), onPress: dismissRefusal }}
@@ -36,9 +39,9 @@ export function PendingChangeBanners({ groupId }) {
 export function SecondAdminBanner({ conversation, members }) {
   const { t } = useTranslation();
   const hasSingleAdmin = listAdminIds({ members }).length === 1;
-  if (!hasSingleAdmin || members.length <= MAX_SINGLE_ADMIN_MEMBERS) return null;
   return (
     <Banner
+      isVisible={hasSingleAdmin && members.length > MAX_SINGLE_ADMIN_MEMBERS}
       tone="info"
       icon={ShieldPlus}
       message={t(`groups.info.secondAdmin.${conversation.ownRole}`)}

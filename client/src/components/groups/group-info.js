@@ -12,6 +12,7 @@ import { useGroupMembers } from '../../hooks/use-group-members';
 import { MAX_GROUP_MEMBERS } from '../../messaging/groups/constants';
 import { ErrorBanner } from '../ui/banner';
 import { SectionLabel } from '../ui/list-labels';
+import { Presence } from '../ui/presence';
 import { Spinner } from '../ui/spinner';
 
 /** The body of Group info for a current member. */
@@ -53,13 +54,15 @@ export function GroupInfo({ conversation }) {
         }
         ListFooterComponent={<LeaveGroupCard conversation={conversation} members={members} />}
       />
-      {menuMember && (
-        <MemberSheet
-          conversation={conversation}
-          member={menuMember}
-          onClose={() => setMenuUserId(null)}
-        />
-      )}
+      <Presence>
+        {menuMember && (
+          <MemberSheet
+            conversation={conversation}
+            member={menuMember}
+            onClose={() => setMenuUserId(null)}
+          />
+        )}
+      </Presence>
     </>
   );
 }

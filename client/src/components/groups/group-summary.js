@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionTile } from './action-tile';
 import { RenameSheet } from './rename-sheet';
 import { ChatSummary } from '../chat-info/chat-summary';
+import { Presence } from '../ui/presence';
 
 /** The top of Group info, with an admin's actions. */
 export function GroupSummary({ conversation }) {
@@ -29,9 +30,11 @@ export function GroupSummary({ conversation }) {
           />
         </>
       )}
-      {isRenaming && (
-        <RenameSheet conversation={conversation} onClose={() => setIsRenaming(false)} />
-      )}
+      <Presence>
+        {isRenaming && (
+          <RenameSheet conversation={conversation} onClose={() => setIsRenaming(false)} />
+        )}
+      </Presence>
     </ChatSummary>
   );
 }

@@ -10,6 +10,7 @@ import { DeleteChatRow } from '../chat-info/delete-chat';
 import { ErrorBanner } from '../ui/banner';
 import { MenuRow, RowCard } from '../ui/card';
 import { navigateBack } from '../ui/header';
+import { Presence } from '../ui/presence';
 import { ConfirmSheet } from '../ui/sheet';
 
 export function LeaveGroupCard({ conversation, members }) {
@@ -32,20 +33,22 @@ export function LeaveGroupCard({ conversation, members }) {
         />
         <DeleteChatRow conversation={conversation} />
       </RowCard>
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('title', { title: conversation.title })}
-          description={t(
-            isLastAdmin && members.length > 1 ? 'lastAdminDescription' : 'description',
-          )}
-          confirmLabel={t('confirm')}
-          isLoading={submitLeave.isPending}
-          onConfirm={submitLeave.run}
-          onClose={() => setIsConfirming(false)}
-        >
-          <ErrorBanner error={submitLeave.error} />
-        </ConfirmSheet>
-      )}
+      <Presence>
+        {isConfirming && (
+          <ConfirmSheet
+            title={t('title', { title: conversation.title })}
+            description={t(
+              isLastAdmin && members.length > 1 ? 'lastAdminDescription' : 'description',
+            )}
+            confirmLabel={t('confirm')}
+            isLoading={submitLeave.isPending}
+            onConfirm={submitLeave.run}
+            onClose={() => setIsConfirming(false)}
+          >
+            <ErrorBanner error={submitLeave.error} />
+          </ConfirmSheet>
+        )}
+      </Presence>
     </>
   );
 }

@@ -43,13 +43,14 @@ export function NumberLookupRows({ query, onFound }) {
       ))}
       {lookUpNumber.isPending && <Spinner className="py-4" />}
       <ErrorBanner error={lookUpNumber.error} className="mx-4" />
-      {numbers.includes(unregisteredNumber) && (
-        <Banner
-          tone="info"
-          message={t('newChat.notRegistered', { number: formatPhoneNumber(unregisteredNumber) })}
-          className="mx-4"
-        />
-      )}
+      <Banner
+        isVisible={numbers.includes(unregisteredNumber)}
+        tone="info"
+        message={t('newChat.notRegistered', {
+          number: formatPhoneNumber(unregisteredNumber ?? ''),
+        })}
+        className="mx-4"
+      />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -51,6 +52,7 @@ export function LocationPicker({ conversationId, onSent }) {
   const context = useAccountContext();
   const { position, isSlow, error, retrySearch } = useCurrentPosition();
   const sending = useAsyncAction(async () => {
+    impactAsync(ImpactFeedbackStyle.Light);
     await sendMessage(context, conversationId, { kind: 'location', details: position });
     onSent();
   });
@@ -59,10 +61,12 @@ export function LocationPicker({ conversationId, onSent }) {
     <>
       <ErrorBanner error={error} action={{ label: t('common.retry'), onPress: retrySearch }} />
       <ErrorBanner error={sending.error} />
-      {isSlow && <Banner tone="warning" message={t('location.slow')} />}
-      {position?.accuracyM > APPROXIMATE_ACCURACY_M && (
-        <Banner tone="warning" message={t('location.approximate')} />
-      )}
+      <Banner isVisible={isSlow} tone="warning" message={t('location.slow')} />
+      <Banner
+        isVisible={position?.accuracyM > APPROXIMATE_ACCURACY_M}
+        tone="warning"
+        message={t('location.approximate')}
+      />
       <Text variant="caption" color="text-muted" className="text-center">
         {t('location.sharedOnce')}
       </Text>

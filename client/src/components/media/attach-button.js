@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { AttachmentSheet } from './attachment-sheet';
 import { IconButton } from '../ui/icon-button';
+import { Presence } from '../ui/presence';
 
 export function AttachButton({ conversation }) {
   const { t } = useTranslation();
@@ -24,9 +25,11 @@ export function AttachButton({ conversation }) {
         size={24}
         onPress={openSheet}
       />
-      {isSheetOpen && (
-        <AttachmentSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />
-      )}
+      <Presence>
+        {isSheetOpen && (
+          <AttachmentSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />
+        )}
+      </Presence>
     </>
   );
 }

@@ -3,14 +3,15 @@ import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { DocumentConfirmation } from './document-confirmation';
 import { pendingSelections, pickDocument, pickGalleryItems } from './pickers';
 import { useAsyncAction } from '../../hooks/use-async-action';
-import { useAdapters } from '../../hooks/use-runtime';
+import { useAccountContext } from '../../hooks/use-runtime';
+import { sleep } from '../../utils/clock';
 import { ErrorBanner } from '../ui/banner';
 import { Icon } from '../ui/icon';
 import { Sheet } from '../ui/sheet';
@@ -24,6 +25,10 @@ const TILES = {
   document: { icon: FileText, fill: 'bg-avatar-2', color: 'on-avatar-2' },
   location: { icon: MapPin, fill: 'bg-avatar-5', color: 'on-avatar-5' },
 };
+
+// On iOS the gallery picker returns its result before it has slid away, and reports nothing
+// afterwards. The Modal under it cannot be dismissed in that time.
+const GALLERY_DISMISSAL_MS = 500;
 
 function Tile({ name, onPress }) {
   const { t } = useTranslation();
@@ -48,10 +53,17 @@ function Tile({ name, onPress }) {
 
 export function AttachmentSheet({ conversation, onClose }) {
   const { t } = useTranslation();
-  const adapters = useAdapters();
+  const { adapters, clock, tasks } = useAccountContext();
   const [documentSource, setDocumentSource] = useState(null);
   // The sheet stays open under a picker: iOS cannot present one while a modal is closing.
   const picker = useAsyncAction((openPicker) => openPicker());
+
+  useEffect(() => {
+    if (!documentSource) return undefined;
+    return () => {
+      tasks.run(() => adapters.temporaryFiles.deleteFile(documentSource.uri));
+    };
+  }, [adapters, tasks, documentSource]);
 
   function openRoute(name) {
     onClose();
@@ -60,6 +72,7 @@ export function AttachmentSheet({ conversation, onClose }) {
 
   async function chooseFromGallery() {
     const sources = await pickGalleryItems();
+    if (Platform.OS === 'ios') await sleep(clock, GALLERY_DISMISSAL_MS);
     if (!sources) return;
     pendingSelections.set(conversation.id, sources);
     openRoute('preview');
@@ -82,6 +95,7 @@ export function AttachmentSheet({ conversation, onClose }) {
     <Sheet
       title={t('media.sheet.title')}
       accessory={picker.isPending && <Spinner />}
+      hasOpenPicker={picker.isPending}
       onClose={onClose}
     >
       <ErrorBanner error={picker.error} />

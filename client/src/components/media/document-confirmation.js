@@ -1,6 +1,6 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,16 +20,10 @@ export function DocumentConfirmation({ conversation, source, onClose }) {
   const context = useAccountContext();
   const content = createDocumentContent(source);
   const sending = useAsyncAction(async () => {
+    impactAsync(ImpactFeedbackStyle.Light);
     await sendAttachment(context, conversation.id, content);
     onClose();
   });
-
-  useEffect(() => {
-    const { adapters, tasks } = context;
-    return () => {
-      tasks.run(() => adapters.temporaryFiles.deleteFile(source.uri));
-    };
-  }, [context, source]);
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useIsFocused } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -48,9 +49,11 @@ function DraftStrip({ drafts, selectedIndex, disabled, onSelect, onRemove }) {
           onPress={onRemove}
         />
       </View>
-      {drafts.some(({ error }) => error) && (
-        <Banner tone="error" message={t('media.preview.removeRefused')} />
-      )}
+      <Banner
+        isVisible={drafts.some(({ error }) => error)}
+        tone="error"
+        message={t('media.preview.removeRefused')}
+      />
     </>
   );
 }
@@ -68,6 +71,7 @@ export function MediaPreview({ conversation, sources, initialCaption = '', onRet
   const isFinished = drafts?.length === 0;
 
   const sending = useAsyncAction(async () => {
+    impactAsync(ImpactFeedbackStyle.Light);
     for (const [index, draft] of drafts.entries()) {
       await sendDraft(draft, { quality, caption: index === 0 ? caption : '' });
       setCaption('');

@@ -30,9 +30,13 @@ export function BackgroundDelivery() {
           <SettingsNote text={t('stayConnectedNote')} />
         </>
       )}
-      {!isReachable && (
-        <Banner tone="warning" icon={Clock} title={t('delayTitle')} message={t('delayMessage')} />
-      )}
+      <Banner
+        isVisible={!isReachable}
+        tone="warning"
+        icon={Clock}
+        title={t('delayTitle')}
+        message={t('delayMessage')}
+      />
     </>
   );
 }

@@ -39,9 +39,12 @@ export function SafetyNumberCheck({ contact }) {
 
   return (
     <>
-      {hasMismatch && (
-        <Banner tone="error" title={t('mismatchTitle')} message={t('mismatch', { name })} />
-      )}
+      <Banner
+        isVisible={hasMismatch}
+        tone="error"
+        title={t('mismatchTitle')}
+        message={t('mismatch', { name })}
+      />
       <SafetyNumberCard contact={contact} safetyNumber={safetyNumber} />
       <Text variant="small" color="text-muted" className="grow px-4 py-1 text-center">
         {t(contact.verifiedKey ? 'verifiedDescription' : 'description', { name })}

@@ -9,6 +9,7 @@ import { useAccountContext } from '../../hooks/use-runtime';
 import { formatPhoneNumber } from '../../utils/phone-number';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
+import { Presence } from '../ui/presence';
 import { Text } from '../ui/text';
 
 function isStartedByStranger(conversation) {
@@ -47,9 +48,11 @@ export function StrangerNotice({ conversation }) {
           onPress={() => tasks.run(() => acceptContact(database, conversation.id))}
         />
       </View>
-      {isConfirmingBlock && (
-        <BlockSheet contact={conversation} onClose={() => setIsConfirmingBlock(false)} />
-      )}
+      <Presence>
+        {isConfirmingBlock && (
+          <BlockSheet contact={conversation} onClose={() => setIsConfirmingBlock(false)} />
+        )}
+      </Presence>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAccountContext } from '../../hooks/use-runtime';
 import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
+import { Presence } from '../ui/presence';
 import { Sheet } from '../ui/sheet';
 
 export function UnblockButton({ contact }) {
@@ -22,11 +23,13 @@ export function UnblockButton({ contact }) {
         aria-label={title}
         onPress={unblock.run}
       />
-      {unblock.error && (
-        <Sheet title={title} onClose={unblock.clearError}>
-          <ErrorBanner error={unblock.error} />
-        </Sheet>
-      )}
+      <Presence>
+        {unblock.error && (
+          <Sheet title={title} onClose={unblock.clearError}>
+            <ErrorBanner error={unblock.error} />
+          </Sheet>
+        )}
+      </Presence>
     </>
   );
 }

@@ -85,7 +85,11 @@ export function ProfileForm({ submitLabel, onSaved, children }) {
           </View>
         </View>
       </View>
-      {pickPhoto.error && <Banner tone="error" message={t('profile.photoFailed')} />}
+      <Banner
+        isVisible={pickPhoto.error !== null}
+        tone="error"
+        message={t('profile.photoFailed')}
+      />
       <NameField
         label={t('profile.name')}
         limit={DISPLAY_NAME_LIMIT}

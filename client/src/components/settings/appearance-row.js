@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../hooks/use-setting';
 import { Button } from '../ui/button';
 import { MenuRow } from '../ui/card';
+import { Presence } from '../ui/presence';
 import { SegmentedControl } from '../ui/segmented-control';
 import { Sheet } from '../ui/sheet';
 
@@ -24,17 +25,19 @@ export function AppearanceRow() {
         value={t(appearance)}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <Sheet title={t('title')} onClose={closeSheet}>
-          <SegmentedControl
-            label={t('title')}
-            options={APPEARANCES.map((value) => ({ value, label: t(value) }))}
-            value={appearance}
-            onChange={setAppearance}
-          />
-          <Button variant="text" label={t('done')} onPress={closeSheet} />
-        </Sheet>
-      )}
+      <Presence>
+        {isOpen && (
+          <Sheet title={t('title')} onClose={closeSheet}>
+            <SegmentedControl
+              label={t('title')}
+              options={APPEARANCES.map((value) => ({ value, label: t(value) }))}
+              value={appearance}
+              onChange={setAppearance}
+            />
+            <Button variant="text" label={t('done')} onPress={closeSheet} />
+          </Sheet>
+        )}
+      </Presence>
     </>
   );
 }

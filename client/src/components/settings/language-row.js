@@ -8,6 +8,7 @@ import { useSetting } from '../../hooks/use-setting';
 import { LANGUAGE_NAMES } from '../../lang/languages';
 import { MenuRow } from '../ui/card';
 import { Icon } from '../ui/icon';
+import { Presence } from '../ui/presence';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
@@ -49,23 +50,25 @@ export function LanguageRow() {
         value={labels[language]}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <Sheet title={t('title')} onClose={() => setIsOpen(false)}>
-          <View role="radiogroup" aria-label={t('title')}>
-            {Object.entries(labels).map(([value, label]) => (
-              <LanguageOption
-                key={value}
-                label={label}
-                isSelected={value === language}
-                onPress={() => selectLanguage(value)}
-              />
-            ))}
-          </View>
-          <Text variant="small" color="text-muted" className="px-4">
-            {t('restartNote')}
-          </Text>
-        </Sheet>
-      )}
+      <Presence>
+        {isOpen && (
+          <Sheet title={t('title')} onClose={() => setIsOpen(false)}>
+            <View role="radiogroup" aria-label={t('title')}>
+              {Object.entries(labels).map(([value, label]) => (
+                <LanguageOption
+                  key={value}
+                  label={label}
+                  isSelected={value === language}
+                  onPress={() => selectLanguage(value)}
+                />
+              ))}
+            </View>
+            <Text variant="small" color="text-muted" className="px-4">
+              {t('restartNote')}
+            </Text>
+          </Sheet>
+        )}
+      </Presence>
     </>
   );
 }

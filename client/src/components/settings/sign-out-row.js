@@ -6,6 +6,7 @@ import { UndeliveredWarning } from './undelivered-warning';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAccount } from '../../hooks/use-runtime';
 import { MenuRow } from '../ui/card';
+import { Presence } from '../ui/presence';
 import { ConfirmSheet } from '../ui/sheet';
 
 export function SignOutRow() {
@@ -16,18 +17,20 @@ export function SignOutRow() {
   return (
     <>
       <MenuRow isDestructive icon={LogOut} label={t('label')} onPress={() => setIsOpen(true)} />
-      {(isOpen || signOut.isPending) && (
-        <ConfirmSheet
-          title={t('title')}
-          description={t('description')}
-          confirmLabel={t('confirm')}
-          isLoading={signOut.isPending}
-          onConfirm={signOut.run}
-          onClose={() => setIsOpen(false)}
-        >
-          <UndeliveredWarning />
-        </ConfirmSheet>
-      )}
+      <Presence>
+        {(isOpen || signOut.isPending) && (
+          <ConfirmSheet
+            title={t('title')}
+            description={t('description')}
+            confirmLabel={t('confirm')}
+            isLoading={signOut.isPending}
+            onConfirm={signOut.run}
+            onClose={() => setIsOpen(false)}
+          >
+            <UndeliveredWarning />
+          </ConfirmSheet>
+        )}
+      </Presence>
     </>
   );
 }

@@ -12,7 +12,13 @@ const MESSAGE_TABLES = ['messages'];
 export function UndeliveredWarning({ conversationId }) {
   const { t } = useTranslation();
   const query = useCallback((db) => countUndeliveredMessages(db, conversationId), [conversationId]);
-  const { data: count } = useLiveQuery(query, MESSAGE_TABLES);
-  if (!count) return null;
-  return <Banner tone="warning" icon={Clock} message={t('settings.undelivered', { count })} />;
+  const { data: count = 0 } = useLiveQuery(query, MESSAGE_TABLES);
+  return (
+    <Banner
+      isVisible={count > 0}
+      tone="warning"
+      icon={Clock}
+      message={t('settings.undelivered', { count })}
+    />
+  );
 }

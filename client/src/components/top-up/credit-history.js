@@ -14,7 +14,8 @@ import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { MenuRow, RowCard } from '../ui/card';
 import { SectionLabel } from '../ui/list-labels';
-import { SlideIn } from '../ui/motion';
+import { Fade } from '../ui/motion';
+import { Presence } from '../ui/presence';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 
@@ -52,12 +53,12 @@ export function CreditHistory() {
   return (
     <>
       {latestTopUp && (
-        <SlideIn key={latestTopUp.id} distance={8} durationMs={200}>
+        <Fade key={latestTopUp.id} distance={8} durationMs={200}>
           <SectionLabel label={t('topUp.latestReceipt')} />
           <View className="px-4 pb-3">
             <ReceiptCard transaction={latestTopUp} currency={currency} />
           </View>
-        </SlideIn>
+        </Fade>
       )}
       <SectionLabel label={t('credit.history')} />
       <View className="gap-2 px-4">
@@ -81,11 +82,13 @@ export function CreditHistory() {
           />
         )}
       </View>
-      {openedTopUp && (
-        <Sheet title={t('topUp.receipt.title')} onClose={() => setOpenedTopUp(null)}>
-          <ReceiptCard transaction={openedTopUp} currency={currency} />
-        </Sheet>
-      )}
+      <Presence>
+        {openedTopUp && (
+          <Sheet title={t('topUp.receipt.title')} onClose={() => setOpenedTopUp(null)}>
+            <ReceiptCard transaction={openedTopUp} currency={currency} />
+          </Sheet>
+        )}
+      </Presence>
     </>
   );
 }

@@ -34,16 +34,17 @@ const OUTCOME_BANNERS = {
 function OutcomeBanner({ outcome, action }) {
   const { t } = useTranslation(undefined, { keyPrefix: `topUp.${outcome}` });
   const appearance = OUTCOME_BANNERS[outcome];
-  return <Banner {...appearance} title={t('title')} message={t('description')} action={action} />;
+  const texts = appearance && { title: t('title'), message: t('description') };
+  return <Banner isVisible={Boolean(appearance)} {...appearance} {...texts} action={action} />;
 }
 
 function RedeemErrorBanner({ error }) {
   const { t } = useTranslation();
   const { creditAccount } = useAccountContext();
-  if (REFUSAL_CODES.includes(error.code)) return <ErrorBanner error={error} />;
+  if (REFUSAL_CODES.includes(error?.code)) return <ErrorBanner error={error} />;
   const action = { label: t('common.retry'), onPress: () => creditAccount.redeemPurchases() };
-  const outcome = error.code === 'purchase_pending' ? 'pending' : 'uncredited';
-  return <OutcomeBanner outcome={outcome} action={action} />;
+  const outcome = error?.code === 'purchase_pending' ? 'pending' : 'uncredited';
+  return <OutcomeBanner outcome={error && outcome} action={action} />;
 }
 
 function PackChooser({ packs, destination }) {
@@ -82,8 +83,8 @@ function PackChooser({ packs, destination }) {
             })}
           </Text>
         )}
-        {outcome in OUTCOME_BANNERS && <OutcomeBanner outcome={outcome} />}
-        {redeemError && <RedeemErrorBanner error={redeemError} />}
+        <OutcomeBanner outcome={outcome} />
+        <RedeemErrorBanner error={redeemError} />
         <Button
           label={t('topUp.pay', { price: selectedPack.priceLabel })}
           isLoading={purchase.isPending}

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
 
 import { Icon } from './icon';
+import { Presence, PresenceTransition } from './presence';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { useFormat } from '../../hooks/use-format';
@@ -13,8 +14,7 @@ const TONES = {
   error: { fill: 'bg-error-container', accent: 'error' },
 };
 
-/** An inline notice. `action` is an optional `{ label, onPress }`. */
-export function Banner({ tone, icon = CircleAlert, title, message, action, className = '' }) {
+function BannerContent({ tone, icon = CircleAlert, title, message, action, className = '' }) {
   const { fill, accent } = TONES[tone];
   return (
     <View
@@ -48,8 +48,25 @@ export function Banner({ tone, icon = CircleAlert, title, message, action, class
   );
 }
 
+/**
+ * An inline notice. `action` is an optional `{ label, onPress }`. When `isVisible` becomes false,
+ * it slides out with its last content.
+ */
+export function Banner({ isVisible = true, ...props }) {
+  return (
+    <Presence>
+      {isVisible && (
+        <PresenceTransition distance={-8}>
+          <BannerContent {...props} />
+        </PresenceTransition>
+      )}
+    </Presence>
+  );
+}
+
 /** Explains `error` in the user's words, and renders nothing without one. */
 export function ErrorBanner({ error, ...props }) {
   const { formatError } = useFormat();
-  return error ? <Banner tone="error" message={formatError(error)} {...props} /> : null;
+  const message = error ? formatError(error) : null;
+  return <Banner isVisible={message !== null} tone="error" message={message} {...props} />;
 }

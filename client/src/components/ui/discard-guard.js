@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Presence } from './presence';
 import { ConfirmSheet } from './sheet';
 
 /** While mounted, asks before a navigation action closes the screen. `keyPrefix` names its texts. */
@@ -11,14 +12,17 @@ export function DiscardGuard({ keyPrefix }) {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState(null);
   usePreventRemove(true, ({ data }) => setPendingAction(data.action));
-  if (!pendingAction) return null;
   return (
-    <ConfirmSheet
-      title={t('title')}
-      description={t('description')}
-      confirmLabel={t('confirm')}
-      onConfirm={() => navigation.dispatch(pendingAction)}
-      onClose={() => setPendingAction(null)}
-    />
+    <Presence>
+      {pendingAction && (
+        <ConfirmSheet
+          title={t('title')}
+          description={t('description')}
+          confirmLabel={t('confirm')}
+          onConfirm={() => navigation.dispatch(pendingAction)}
+          onClose={() => setPendingAction(null)}
+        />
+      )}
+    </Presence>
   );
 }

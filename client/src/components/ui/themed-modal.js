@@ -1,25 +1,22 @@
-import { useEffect } from 'react';
+import { useIsFocused } from 'expo-router';
 import { Modal } from 'react-native';
 
 import { ThemeScope } from './theme';
-import { useAccountContext } from '../../hooks/use-runtime';
 
 /**
- * An edge-to-edge Modal with the colour tokens. Android's back button calls `onClose`, and so does
- * an incoming call, whose screen the Modal would cover.
+ * An edge-to-edge Modal with the colour tokens. Android's back button calls `onClose`. It is hidden
+ * while another screen, such as an incoming call, covers the screen that owns it.
  */
 export function ThemedModal({ onClose, children, ...props }) {
-  // There is no account context before sign-in.
-  const events = useAccountContext()?.events;
-  useEffect(() => {
-    const closeModal = () => onClose();
-    events?.on('callIncoming', closeModal);
-    return () => {
-      events?.off('callIncoming', closeModal);
-    };
-  }, [events, onClose]);
+  const isFocused = useIsFocused();
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} {...props}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isFocused}
+      onRequestClose={onClose}
+      {...props}
+    >
       <ThemeScope>{children}</ThemeScope>
     </Modal>
   );

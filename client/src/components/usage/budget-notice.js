@@ -16,7 +16,6 @@ export function BudgetNotice({ className }) {
   if (!budget || budget.level === 'normal') return null;
   const { level, limitBytes, usedBytes, period } = budget;
   const noticeId = [getDayKey(period.start), limitBytes, level].join();
-  if (noticeId === dismissedNoticeId) return null;
   const values = {
     percent: formatNumber(Math.floor((100 * usedBytes) / limitBytes)),
     remaining: formatBytes(limitBytes - usedBytes),
@@ -24,6 +23,7 @@ export function BudgetNotice({ className }) {
   };
   return (
     <Banner
+      isVisible={noticeId !== dismissedNoticeId}
       tone="warning"
       icon={Gauge}
       title={t(`usage.budget.${level}.title`, values)}
@@ -38,9 +38,9 @@ export function BudgetNotice({ className }) {
 export function BudgetWarning({ className }) {
   const { t } = useTranslation();
   const isEnforced = useBudgetSelector((budget) => budget.isEnforced);
-  if (!isEnforced) return null;
   return (
     <Banner
+      isVisible={isEnforced}
       tone="warning"
       icon={Gauge}
       message={t('usage.budget.exhausted.title')}

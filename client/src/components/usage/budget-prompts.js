@@ -16,6 +16,7 @@ import { useBudgetSelector } from '../../hooks/use-usage';
 import { CostChip } from '../call/cost-chip';
 import { Button } from '../ui/button';
 import { DataChip } from '../ui/data-chip';
+import { Presence } from '../ui/presence';
 import { ConfirmSheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 
@@ -99,6 +100,10 @@ export function BudgetPrompts() {
   const heldCall = useBudgetSelector((budget) => budget.heldCall);
   const heldJobs = useBudgetSelector((budget) => budget.heldJobs);
   const isCallScreenOpen = usePathname() === CALL_PATH;
-  if (heldCall) return <CallPrompt media={heldCall.media} />;
-  return heldJobs.length > 0 && !isCallScreenOpen ? <TransferPrompt jobs={heldJobs} /> : null;
+  return (
+    <>
+      <Presence>{heldCall && <CallPrompt media={heldCall.media} />}</Presence>
+      {heldJobs.length > 0 && !heldCall && !isCallScreenOpen && <TransferPrompt jobs={heldJobs} />}
+    </>
+  );
 }
