@@ -32,9 +32,8 @@ export default function SafetyNumbersScreen() {
           <ContactRow
             contact={contact}
             onPress={() => router.navigate(`/safety-number/${contact.userId}`)}
-          >
-            <VerificationTag isVerified={contact.verifiedKey} />
-          </ContactRow>
+            tag={<VerificationTag contact={contact} />}
+          />
         )}
       />
     </Screen>

@@ -15,6 +15,7 @@ import { UnblockButton } from '../privacy/unblock-button';
 import { VerificationTag } from '../privacy/verification-tag';
 import { SettingsPage } from '../settings/settings-page';
 import { Card, MenuRow, RowCard } from '../ui/card';
+import { Presence } from '../ui/presence';
 
 function BlockRow({ contact }) {
   const { t } = useTranslation();
@@ -33,7 +34,9 @@ function BlockRow({ contact }) {
           onPress={() => setIsConfirming(true)}
         />
       )}
-      {isConfirming && <BlockSheet contact={contact} onClose={() => setIsConfirming(false)} />}
+      <Presence>
+        {isConfirming && <BlockSheet contact={contact} onClose={() => setIsConfirming(false)} />}
+      </Presence>
     </>
   );
 }
@@ -61,7 +64,7 @@ export function ContactInfo({ conversation }) {
           label={t('safetyNumber.title')}
           onPress={() => router.navigate(`/safety-number/${conversation.id}`)}
         >
-          <VerificationTag isVerified={Boolean(conversation.verifiedKey)} />
+          <VerificationTag contact={conversation} />
         </MenuRow>
       </Card>
       <RowCard>

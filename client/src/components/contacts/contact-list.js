@@ -40,9 +40,11 @@ export function ContactList({ addressBook, query, header, onSelect }) {
     if (type === 'label') return <SectionLabel label={label} detail={count} />;
     if (type === 'member') {
       return (
-        <ContactRow contact={contact} onPress={() => onSelect(contact)}>
-          {contact.verifiedKey ? <VerificationTag isVerified /> : null}
-        </ContactRow>
+        <ContactRow
+          contact={contact}
+          onPress={() => onSelect(contact)}
+          tag={contact.verifiedKey ? <VerificationTag contact={contact} /> : null}
+        />
       );
     }
     return (

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { getContactName } from '../../contacts/names';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { formatPhoneNumber } from '../../utils/phone-number';
 import { Avatar } from '../ui/avatar';
 import { Icon } from '../ui/icon';
@@ -10,11 +11,13 @@ import { Touchable } from '../ui/touchable';
 const ROW = 'min-h-[60px] flex-row items-center gap-3 px-4 py-2';
 
 /**
- * A contact's avatar, name and number, followed by `children`. Tappable if it has `onPress`.
- * `label` replaces the name, and `description` the number.
+ * A contact's avatar, name and number, followed by `tag` and `children`. Tappable if it has
+ * `onPress`. `label` replaces the name, and `description` the number. On a narrow screen `tag` goes
+ * below the number, which would otherwise wrap.
  */
-export function ContactRow({ contact, label, description, children, ...props }) {
+export function ContactRow({ contact, label, description, tag, children, ...props }) {
   const Container = props.onPress ? Touchable : View;
+  const isTagBelow = useIsNarrowScreen();
   const name = getContactName(contact);
   const title = label ?? name;
   const subtitle = description ?? formatPhoneNumber(contact.phoneE164 ?? '');
@@ -30,7 +33,9 @@ export function ContactRow({ contact, label, description, children, ...props }) 
             {subtitle}
           </Text>
         )}
+        {isTagBelow && tag && <View className="mt-1">{tag}</View>}
       </View>
+      {!isTagBelow && tag}
       {children}
     </Container>
   );

@@ -8,11 +8,7 @@ import { Tag } from '../ui/tag';
 export function CandidateRow({ contact, isMember, isSelected, onToggle }) {
   const { t } = useTranslation();
   if (isMember) {
-    return (
-      <ContactRow contact={contact}>
-        <Tag label={t('groups.picker.member')} />
-      </ContactRow>
-    );
+    return <ContactRow contact={contact} tag={<Tag label={t('groups.picker.member')} />} />;
   }
   return (
     <ContactRow

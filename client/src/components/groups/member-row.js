@@ -19,8 +19,11 @@ export function MemberRow({ member, isFirst, isLast, onOpenMenu }) {
       className={`mx-4 border-x border-card-border bg-surface ${topEdge} ${bottomEdge}`}
     >
       {!isFirst && <View className="ms-[72px] h-px bg-border" />}
-      <ContactRow contact={member} label={name}>
-        {member.role === 'admin' && <Tag tone="primary" label={t('groups.info.admin')} />}
+      <ContactRow
+        contact={member}
+        label={name}
+        tag={member.role === 'admin' && <Tag tone="primary" label={t('groups.info.admin')} />}
+      >
         <View className="-mx-3 w-11">
           {!member.isOwnUser && (
             <IconButton

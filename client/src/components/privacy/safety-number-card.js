@@ -15,9 +15,7 @@ export function SafetyNumberCard({ contact, safetyNumber }) {
   return (
     <Card>
       <View className="border-b border-border py-1.5">
-        <ContactRow contact={contact}>
-          <VerificationTag isVerified={contact.verifiedKey} />
-        </ContactRow>
+        <ContactRow contact={contact} tag={<VerificationTag contact={contact} />} />
       </View>
       <View className="items-center gap-3 p-4">
         <QrCode
