@@ -1,19 +1,14 @@
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useAccountContext } from '../../hooks/use-runtime';
+import { useOpenLink } from '../../hooks/use-open-link';
 import { splitLinks } from '../../utils/links';
 import { getTextDirection } from '../../utils/text-direction';
 import { Text } from '../ui/text';
 
 function Link({ url, text, color }) {
-  const { tasks } = useAccountContext();
+  const openLink = useOpenLink();
   return (
-    <Text
-      role="link"
-      color={color}
-      className="underline"
-      onPress={() => tasks.run(() => Linking.openURL(url))}
-    >
+    <Text role="link" color={color} className="underline" onPress={() => openLink(url)}>
       {text}
     </Text>
   );

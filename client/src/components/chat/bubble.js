@@ -35,7 +35,7 @@ export function Bubble({
   const frame = `max-w-[80%] shrink rounded-card ${widthClassName} ${corners} ${fill}`;
   const sender = isContinuation ? null : message.sender;
   if (!sender && !isReplyOrForward(message)) {
-    return <View className={`${frame} ${className}`}>{children}</View>;
+    return <View className={`min-h-[42px] justify-center ${frame} ${className}`}>{children}</View>;
   }
   return (
     <View className={`overflow-hidden ${frame}`}>

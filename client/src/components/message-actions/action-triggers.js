@@ -27,7 +27,7 @@ export function ActionTriggers({ message, conversation, children }) {
         role="button"
         aria-label={t('messageActions.open', { text: describeMessage(t, message, conversation) })}
         accessibilityActions={accessibilityActions}
-        className="absolute -inset-y-[3px] inset-x-0"
+        className="absolute inset-0"
         onAccessibilityTap={openMenu}
         onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName, message)}
       />

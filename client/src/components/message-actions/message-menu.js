@@ -1,4 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Forward from 'lucide-react-native/icons/forward';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,6 +12,9 @@ import { View } from 'react-native';
 import { MessageActionContext } from './action-context';
 import { listAvailableActions } from './available-actions';
 import { ReactionPicker } from './reaction-picker';
+import { useOpenLink } from '../../hooks/use-open-link';
+import { isolateText } from '../../utils/bidi-isolation';
+import { splitLinks } from '../../utils/links';
 import { describeMessage } from '../chat/describe-message';
 import { QuoteCard } from '../chat/quote';
 import { MenuRow } from '../ui/card';
@@ -25,7 +29,30 @@ const ROW_PROPS_BY_ACTION = {
   deleteForEveryone: { icon: Trash, isDestructive: true },
 };
 
-export function MessageMenu({ message, conversation, onSelectReaction }) {
+/** A row for each distinct link in `text`, where it is smaller than a touch target. */
+function LinkRows({ text, onClose }) {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const urls = new Set(splitLinks(text).flatMap(({ url }) => url ?? []));
+
+  function selectLink(url) {
+    openLink(url);
+    onClose();
+  }
+
+  return [...urls].map((url) => (
+    <MenuRow
+      key={url}
+      icon={ExternalLink}
+      label={t('messageActions.openLink')}
+      description={isolateText(url)}
+      className="px-1"
+      onPress={() => selectLink(url)}
+    />
+  ));
+}
+
+export function MessageMenu({ message, conversation, onSelectReaction, onClose }) {
   const { t } = useTranslation();
   const runAction = useContext(MessageActionContext);
   const actions = listAvailableActions(message, conversation);
@@ -41,6 +68,7 @@ export function MessageMenu({ message, conversation, onSelectReaction }) {
         />
       )}
       <View>
+        <LinkRows text={message.body ?? ''} onClose={onClose} />
         {rowActions.map((name) => (
           <MenuRow
             key={name}
