@@ -1,5 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-
 import { useDraft } from './use-draft';
 import { useAccountContext } from './use-runtime';
 import { MESSAGE_TEXT_LIMIT } from '../constants/limits';
@@ -14,7 +12,6 @@ export function useComposerText(conversationId) {
   const isTooLong = !isWithinLimit(body, MESSAGE_TEXT_LIMIT);
 
   async function submitText() {
-    impactAsync(ImpactFeedbackStyle.Light);
     setText('');
     try {
       await sendText(context, conversationId, body);

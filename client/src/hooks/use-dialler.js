@@ -10,6 +10,8 @@ import {
 } from '../credit/dial-string';
 import { getPhoneCountry } from '../utils/phone-number';
 
+const EMERGENCY_REFUSAL = { code: 'emergency_number' };
+
 /**
  * The state of the Dial-out screen. `refusal` says why the number cannot be called, and
  * `loadError` why the balance or the rate is missing. Each has a `code` under `errors`.
@@ -23,7 +25,7 @@ export function useDialler(initialText) {
   const { credit, error: creditError, retry: retryCredit } = useCredit();
   const { rate, error: rateError, retry: retryRate } = useRate(number.phoneE164);
   const rateRefusal = [403, 404].includes(rateError?.status) ? rateError : null;
-  const numberRefusal = number.isEmergency ? { code: 'emergency_number' } : rateRefusal;
+  const numberRefusal = number.isEmergency ? EMERGENCY_REFUSAL : rateRefusal;
   const isLowBalance = Boolean(credit && rate) && credit.balanceMinor < rate.perMinuteMinor;
 
   function editDialString(update) {

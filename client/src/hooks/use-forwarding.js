@@ -1,3 +1,4 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useCallback, useState } from 'react';
 
 import { useAsyncAction } from './use-async-action';
@@ -26,6 +27,7 @@ export function useForwarding(message, onForwarded) {
   }
 
   const submission = useAsyncAction(async () => {
+    impactAsync(ImpactFeedbackStyle.Light);
     for (const conversationId of selectedIds) {
       await forwardMessage(context, message, conversationId);
       // A retry after an error must not send this copy again.

@@ -51,7 +51,9 @@ export function ChatRow({ conversation, onOpenMenu }) {
       meta={
         lastMessage && (
           <>
-            {lastMessage.status && pendingCount === 0 && <StatusIcon status={lastMessage.status} />}
+            {lastMessage.status && pendingCount === 0 && (
+              <StatusIcon itemId={id} status={lastMessage.status} />
+            )}
             <Text variant="caption" color={unreadCount > 0 && !isMuted ? 'primary' : 'text-muted'}>
               {formatTimeOrDay(lastMessage.sentAt)}
             </Text>

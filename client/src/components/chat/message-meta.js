@@ -25,7 +25,7 @@ export function MessageMeta({ message, tone }) {
           {formatTime(message.sentAt)}
         </Text>
       )}
-      {message.status && <StatusIcon status={message.status} tone={tone} />}
+      {message.status && <StatusIcon itemId={message.id} status={message.status} tone={tone} />}
     </View>
   );
 }

@@ -73,7 +73,7 @@ export function Dialler({ dialler }) {
       >
         <CreditStatus dialler={dialler} />
         <View className="min-h-[110px] grow justify-center gap-3">
-          <ShakeOnError error={refusal?.code}>
+          <ShakeOnError error={refusal}>
             <NumberDisplay number={number} rate={rate} isLoadingRate={isLoadingRate} />
           </ShakeOnError>
           {!isLowBalance && <ErrorBanner error={refusal} />}

@@ -21,7 +21,7 @@ export function RecipientRow({ messageId, recipient }) {
       {hasFailed && isInAudience && (
         <RetryButton messageId={messageId} peerId={userId} failureReason={failureReason} />
       )}
-      {!hasFailed && <StatusIcon status={status} />}
+      {!hasFailed && <StatusIcon itemId={userId} status={status} />}
     </ContactRow>
   );
 }

@@ -40,6 +40,7 @@ export function RecordButton({ conversationId }) {
   }
 
   function startLockedRecording() {
+    impactAsync(ImpactFeedbackStyle.Medium);
     voiceRecorder.startRecording(conversationId);
     voiceRecorder.lockRecording();
   }
@@ -53,6 +54,11 @@ export function RecordButton({ conversationId }) {
     impactAsync(ImpactFeedbackStyle.Light);
   }
 
+  function handleRelease() {
+    if (voiceRecorder.state.status === 'held') impactAsync(ImpactFeedbackStyle.Light);
+    voiceRecorder.releaseButton();
+  }
+
   return (
     <View
       accessible
@@ -64,7 +70,7 @@ export function RecordButton({ conversationId }) {
       onStartShouldSetResponder={() => !isDisabled}
       onResponderGrant={startHeldRecording}
       onResponderMove={handleMove}
-      onResponderRelease={() => voiceRecorder.releaseButton()}
+      onResponderRelease={handleRelease}
       onResponderTerminationRequest={() => false}
       onResponderTerminate={() => voiceRecorder.lockRecording()}
     >

@@ -1,3 +1,4 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
@@ -91,6 +92,12 @@ export function RecordingPanel({ accessory, onDelete, onSend, children }) {
 export function LockedRecordingBar() {
   const { t } = useTranslation();
   const { voiceRecorder } = useAccountContext();
+
+  function cancelRecording() {
+    impactAsync(ImpactFeedbackStyle.Light);
+    voiceRecorder.cancelRecording();
+  }
+
   return (
     <RecordingPanel
       accessory={
@@ -102,7 +109,7 @@ export function LockedRecordingBar() {
           onPress={() => voiceRecorder.saveRecordingAsDraft()}
         />
       }
-      onDelete={() => voiceRecorder.cancelRecording()}
+      onDelete={cancelRecording}
       onSend={() => voiceRecorder.sendRecording()}
     >
       <View className="ps-4">
