@@ -1,12 +1,29 @@
 import { Image } from 'expo-image';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { createVideoThumbnail, getVideoMetaData, Video } from 'react-native-compressor';
 
 // The compressor returns a bare path, `file://path` or `file:///path`, by platform and function.
 const convertToFileUri = (path) => `file:///${path.replace(/^(file:)?\/+/, '')}`;
 
+/** The screen timeout, often 30 s, would end a recording, and on iOS fail a transcoding. */
+async function runWithScreenOn(keepAwakeTag, operation) {
+  try {
+    // Awaiting the activation first would let an abort precede the operation's listener.
+    const [result] = await Promise.all([operation(), activateKeepAwakeAsync(keepAwakeTag)]);
+    return result;
+  } finally {
+    await deactivateKeepAwake(keepAwakeTag);
+  }
+}
+
 export const mediaCodec = {
   /** Resolves to the base64 ThumbHash of an image of at most 100 × 100 pixels. */
-  createThumbHash: (uri) => Image.generateThumbhashAsync(uri),
+  async createThumbHash(uri) {
+    const thumbHash = await Image.generateThumbhashAsync(uri);
+    // Android has cached the image on disk, where it would outlive its message.
+    await Image.clearDiskCache();
+    return thumbHash;
+  },
 
   /** Resolves to `{ width, height, durationSec }`. The dimensions ignore the video's rotation. */
   async readVideoMetadata(uri) {
@@ -29,12 +46,16 @@ export const mediaCodec = {
       getCancellationId: (id) =>
         signal.addEventListener('abort', () => Video.cancelCompression(id)),
     };
-    return convertToFileUri(await Video.compress(uri, options, onProgress));
+    const outputPath = await runWithScreenOn('transcoding', () =>
+      Video.compress(uri, options, onProgress),
+    );
+    return convertToFileUri(outputPath);
   },
 
   /** Records from the CameraView `camera` until `signal` aborts, and resolves to the URI. */
   async recordVideo(camera, { maxSeconds, signal }) {
     signal.addEventListener('abort', () => camera.stopRecording());
-    return (await camera.recordAsync({ maxDuration: maxSeconds, codec: 'avc1' })).uri;
+    const options = { maxDuration: maxSeconds, codec: 'avc1' };
+    return (await runWithScreenOn('recording', () => camera.recordAsync(options))).uri;
   },
 };

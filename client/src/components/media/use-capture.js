@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { SECOND_MS } from '../../constants/time';
 import { useAsyncAction } from '../../hooks/use-async-action';
@@ -7,9 +7,17 @@ import { MAX_VIDEO_SECONDS } from '../../media/constants';
 
 /** Takes a photo or records a video with the CameraView in `cameraRef`, and calls `onCapture`. */
 export function useCapture(cameraRef, mode, onCapture) {
-  const { mediaCodec } = useAdapters();
+  const { mediaCodec, temporaryFiles } = useAdapters();
   const [recordingController, setRecordingController] = useState(null);
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   useEffect(() => {
     if (!recordingController) return undefined;
@@ -34,7 +42,10 @@ export function useCapture(cameraRef, mode, onCapture) {
   }
 
   const capture = useAsyncAction(async () => {
-    onCapture([await (mode === 'video' ? recordVideo() : takePhoto())]);
+    const source = await (mode === 'video' ? recordVideo() : takePhoto());
+    // Unmounting the camera ends a recording, which still resolves to its file.
+    if (isMounted.current) onCapture([source]);
+    else await temporaryFiles.deleteFile(source.uri);
   });
 
   return {

@@ -10,12 +10,15 @@ import { pickGalleryItems } from './pickers';
 import { useCapture } from './use-capture';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { MediaError } from '../../media/errors';
+import { QUALITY_LEVELS } from '../../media/quality';
 import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Header } from '../ui/header';
 import { PermissionDenied } from '../ui/permission-denied';
 
 const FILL_STYLE = { flex: 1 };
+// The default is 1080p, which no quality level sends.
+const VIDEO_QUALITY = `${QUALITY_LEVELS.normal.videoShortSide}p`;
 
 export function Viewfinder({ onCapture }) {
   const { t } = useTranslation();
@@ -71,7 +74,9 @@ export function Viewfinder({ onCapture }) {
           facing={facing}
           flash={isFlashOn ? 'on' : 'off'}
           enableTorch={isFlashOn && mode === 'video'}
-          mute={microphoneState !== 'granted'}
+          // Until it is muted, iOS keeps the microphone open after a return to the picture mode.
+          mute={mode !== 'video' || microphoneState !== 'granted'}
+          videoQuality={VIDEO_QUALITY}
           responsiveOrientationWhenOrientationLocked
           onCameraReady={() => setCameraState({ isReady: true, error: null })}
           onMountError={() =>

@@ -12,6 +12,7 @@ function mockWriteOutputFile() {
 
 jest.mock('react-native-compressor', () => ({
   createVideoThumbnail: async () => ({ path: mockWriteOutputFile() }),
+  Video: { compress: jest.fn() },
 }));
 
 jest.mock('expo-media-library', () => ({}));
@@ -27,6 +28,7 @@ jest.mock('expo-camera', () => {
     Camera: {
       getCameraPermissionsAsync: getPermission,
       requestCameraPermissionsAsync: getPermission,
+      requestMicrophonePermissionsAsync: getPermission,
     },
     CameraView: 'CameraView',
   };
