@@ -67,6 +67,12 @@ async def test_a_group_without_admins_accepts_a_successor(client, session, alice
     assert (await commit_revision(client, bob, 2, [bob])).status_code == 204
 
 
+async def test_a_deleted_account_is_not_stored_as_an_admin(client, alice, bob):
+    await client.delete("/users/me", headers=bob.headers)
+    await commit_revision(client, alice, 1, [alice, bob])
+    assert (await get_revision(client, alice, "latest")).json()["adminIds"] == [alice.id]
+
+
 @pytest.mark.parametrize(
     "changes", [{"stateHash": "Hikers"}, {"adminIds": ["x"]}, {"adminIds": ["abcdefgh"] * 257}]
 )

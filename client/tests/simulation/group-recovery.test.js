@@ -5,6 +5,7 @@ import { ItemKind } from '../../src/messaging/constants';
 import {
   addMembers,
   leaveAllGroups,
+  leaveGroup,
   promoteMember,
   removeMember,
   renameGroup,
@@ -140,4 +141,15 @@ describe('when the last admin deletes the account, the longest-standing member b
     await fixture.postText(ben, 'Here');
     await fixture.expectRoster([ben, chloe], 'Ben* Chloe');
   });
+});
+
+test('a role that passed to a deleted account goes to the next member on posting', async () => {
+  const { alice, ben, chloe } = fixture;
+  alice.setOnline(false);
+  await fixture.runAction(ben, leaveAllGroups);
+  deleteAccount(ben);
+  await fixture.connectPhones(alice);
+  await fixture.runAction(alice, leaveGroup);
+  await fixture.postText(chloe, 'Anyone?');
+  await fixture.expectRoster([chloe], 'Chloe*');
 });

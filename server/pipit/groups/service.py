@@ -4,6 +4,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from pipit.errors import DomainError, NotFoundError
 from pipit.groups.models import GroupRevision
+from pipit.users.models import User
 
 
 class NotGroupAdminError(DomainError):
@@ -43,6 +44,12 @@ async def get_latest_revision(session: AsyncSession, group_id: str, user_id: str
     return revision
 
 
+async def lock_existing_users(session: AsyncSession, user_ids: list[str]) -> list[str]:
+    """Return the `user_ids` that have an account. Their deletion waits for this transaction."""
+    query = select(User.id).where(col(User.id).in_(user_ids))
+    return list(await session.exec(query.with_for_update(read=True, key_share=True)))
+
+
 async def commit_revision(session: AsyncSession, revision: GroupRevision, user_id: str) -> None:
     """Store `revision` if it follows the latest one, of which `user_id` must be an admin."""
     latest = await find_latest_revision(session, revision.group_id)
@@ -51,6 +58,8 @@ async def commit_revision(session: AsyncSession, revision: GroupRevision, user_i
     next_version = latest.version + 1 if latest else 1
     if revision.version != next_version:
         raise RevisionConflictError(f"The next version is {next_version}, not {revision.version}")
+    # The phone may not know of a deletion, and a deleted admin could never pass the role on.
+    revision.admin_ids = await lock_existing_users(session, revision.admin_ids)
     # The primary key decides between concurrent admins.
     inserted_rows = await session.exec(
         insert(GroupRevision)

@@ -16,9 +16,10 @@ async def delete_user(
     """Delete every row and file about `user`. Ledger rows remain, without the user id."""
     # First, because it commits: after a later failure the user can still repeat the request.
     await delete_user_blobs(session, storage, user.id)
-    await remove_admin(session, user.id)
     phone_hash = compute_keyed_hash(user.phone_e164, secret_key)
     await session.exec(delete(LoginCode).where(col(LoginCode.phone_hash) == phone_hash))
     # Foreign keys cascade to the other tables.
     await session.exec(delete(User).where(col(User.id) == user.id))
+    # After the deletion, which waits for a concurrent revision that lists the user.
+    await remove_admin(session, user.id)
     await session.commit()

@@ -24,7 +24,7 @@ export async function excludeMember(context, tx, group, { userId, joinedVersion 
   }
 }
 
-async function scheduleChange(context, tx, groupId, change) {
+export async function scheduleChange(context, tx, groupId, change) {
   await savePendingChange(tx, groupId, change);
   tx.afterCommit(() => context.groups.scheduleSync(groupId));
 }

@@ -1,3 +1,4 @@
+import { attachAdminRecovery } from './admin-recovery';
 import { CONTROL_ITEM_HANDLERS } from './control-items';
 import { excludeDeletedAccount } from './departures';
 import { GroupSynchronizer } from './synchronizer';
@@ -14,6 +15,7 @@ export function attachGroups(context) {
   events.on('accountDeleted', (userId) =>
     runTransaction((tx) => excludeDeletedAccount(context, tx, userId)),
   );
+  attachAdminRecovery(context);
   // A receipt reports a read only for the direct conversation.
   events.on('messageReceived', ({ conversationId, senderId, isUnread }) => {
     if (isUnread || conversationId === senderId) return;
