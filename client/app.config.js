@@ -69,6 +69,8 @@ module.exports = {
       { icon: require.resolve('./assets/notification-icon.png'), color: light.primary },
     ],
     '@config-plugins/react-native-webrtc',
+    // 425 Hz for 1 s, then silence for 4 s. react-native-incall-manager requires this file name.
+    ['expo-asset', { assets: [require.resolve('./assets/incallmanager_ringback.mp3')] }],
     [
       'react-native-notify-kit',
       { android: { foregroundService: { types: ['remoteMessaging', 'microphone'] } } },
@@ -78,6 +80,7 @@ module.exports = {
     'expo-contacts',
     'expo-image-picker',
     'expo-camera',
+    require.resolve('./plugins/without-scanner-download'),
     ['expo-media-library', { granularPermissions: [] }],
     [
       'expo-splash-screen',

@@ -81,6 +81,20 @@ test('one audio session spans the ringback and the call', () => {
   }
 });
 
+test('the ringback is generated on Android and bundled on iOS', () => {
+  callAudio.setState({ mode: 'ringback', isSpeakerOn: false });
+  callAudio.setState({ mode: 'idle', isSpeakerOn: false });
+  expect(InCallManager.startRingback).toHaveBeenLastCalledWith(
+    Platform.select({ android: '_DTMF_', ios: '_BUNDLE_' }),
+  );
+});
+
+test('the speaker stops the proximity sensor, on iOS alone', () => {
+  callAudio.setState({ mode: 'call', isSpeakerOn: true });
+  callAudio.setState({ mode: 'idle', isSpeakerOn: false });
+  expect(InCallManager.stopProximitySensor).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
 test('a denied permission gives no stream', async () => {
   mediaDevices.getUserMedia.mockRejectedValue({ name: 'SecurityError' });
   expect(await webRtc.openStream({ audio: true })).toBeNull();

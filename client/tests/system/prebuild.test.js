@@ -120,6 +120,12 @@ describe('Android', () => {
     ]);
   });
 
+  test('Google Play is not asked to download the scanner screen', () => {
+    expect(application['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'tools:node': 'remove' },
+    });
+  });
+
   test('right-to-left layout is allowed', () => {
     expect(application.$['android:supportsRtl']).toBe('true');
   });
@@ -177,6 +183,12 @@ describe('iOS', () => {
 
   test('the background modes are those of calls and of the periodic task', () => {
     expect([...infoPlist.UIBackgroundModes].sort()).toEqual(['audio', 'fetch', 'processing']);
+  });
+
+  test('the ringback tone is a resource of the app', () => {
+    expect(readProjectFile('ios/Pipit.xcodeproj/project.pbxproj')).toContain(
+      'incallmanager_ringback.mp3 in Resources',
+    );
   });
 
   test('no entitlement is requested', () => {
