@@ -23,6 +23,13 @@ test('the app starts in the language of the phone, or else in English', async ({
   await expectLayoutDirection(hebrewPhone, 'ltr');
 });
 
+test('the sign-in SMS is in the language of the app', async ({ installPhone, server }) => {
+  const phone = await installPhone('Riley Sample', { locale: 'fr-MA' });
+  await phone.getField('Numéro de téléphone').fill(phone.phoneE164);
+  await phone.getButton('Envoyer le code').click();
+  await expect.poll(() => server.output).toContain(`${phone.phoneE164}: Votre code Pipit est`);
+});
+
 test('an Arabic phone shows its number from left to right', async ({ installPhone }) => {
   const phone = await installPhone('Riley Sample', { locale: 'ar-EG' });
   await expectLayoutDirection(phone, 'rtl');

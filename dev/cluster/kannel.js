@@ -9,6 +9,12 @@ import { waitUntil } from '../testing/wait-until';
 
 const FAKE_SMSC_PATH = '/usr/lib/kannel/test/fakesmsc';
 
+/** The fake SMSC prints UCS-2 as form-encoded, big-endian bytes. */
+function decodeUcs2(data) {
+  const bytes = Buffer.from(unescape(data.replaceAll('+', ' ')), 'latin1');
+  return new TextDecoder('utf-16be').decode(bytes);
+}
+
 /** Kannel with the configuration in deploy/, and its fake SMSC in place of a provider. */
 export class Kannel {
   password = randomBytes(32).toString('hex');
@@ -42,10 +48,15 @@ export class Kannel {
       await service.stop('SIGKILL');
   }
 
-  /** Resolves to the first code that the SMSC has received for `phoneE164`. */
-  readCode(phoneE164) {
-    const pattern = new RegExp(`\\${phoneE164} text Your Pipit code is (\\d{6})>`);
-    return waitUntil(() => pattern.exec(this.#smsc.output)?.[1]);
+  /** Resolves to the first text that the SMSC has received for `phoneE164`. */
+  async readText(phoneE164) {
+    const pattern = new RegExp(`\\${phoneE164} (text|ucs-2) (.*)>`);
+    const [, coding, data] = await waitUntil(() => pattern.exec(this.#smsc.output));
+    return coding === 'text' ? data : decodeUcs2(data);
+  }
+
+  async readCode(phoneE164) {
+    return /\d{6}/.exec(await this.readText(phoneE164))[0];
   }
 
   #configureProcesses(directory) {

@@ -3,14 +3,16 @@
 import asyncio
 from collections import defaultdict
 
+from pipit.auth.sms_text import format_code_text
+
 
 class FakeSmsGateway:
     def __init__(self) -> None:
         self.latest_codes: dict[str, str] = {}
 
-    async def send_code(self, phone_e164: str, code: str) -> None:
+    async def send_code(self, phone_e164: str, code: str, locale: str) -> None:
         self.latest_codes[phone_e164] = code
-        print(f"[fake SMS] {phone_e164}: your Pipit code is {code}", flush=True)
+        print(f"[fake SMS] {phone_e164}: {format_code_text(code, locale)}", flush=True)
 
 
 class FakePushGateway:

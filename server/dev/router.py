@@ -5,14 +5,14 @@ import asyncio
 from fastapi import APIRouter, WebSocket
 
 from dev.fakes import FakePushGateway, FakeSmsGateway
-from pipit.auth.schemas import CodeRequest
+from pipit.auth.schemas import PhoneNumberRequest
 
 
 def create_sms_router(sms: FakeSmsGateway) -> APIRouter:
     router = APIRouter(prefix="/dev", include_in_schema=False)
 
     @router.post("/latest-code")
-    async def get_latest_code(body: CodeRequest) -> dict[str, str | None]:
+    async def get_latest_code(body: PhoneNumberRequest) -> dict[str, str | None]:
         return {"code": sms.latest_codes.get(body.phone_e164)}
 
     return router

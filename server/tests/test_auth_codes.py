@@ -26,6 +26,14 @@ async def update_login_code(session, **values):
     await session.commit()
 
 
+@pytest.mark.parametrize(
+    ("locale", "expected_text"), [("es-MX", "Tu código de Pipit es"), ("sw", "Your Pipit code is")]
+)
+async def test_locale_selects_the_language_of_the_sms(client, capsys, locale, expected_text):
+    await client.post("/auth/code", json={"phoneE164": ALICE_PHONE, "locale": locale})
+    assert expected_text in capsys.readouterr().out
+
+
 async def test_code_is_single_use(client, code):
     responses = [await verify_code(client, ALICE_PHONE, code) for _ in range(2)]
     assert [response.status_code for response in responses] == [200, 400]

@@ -14,7 +14,7 @@ async def send_code(handle_request):
         settings = KannelSettings(
             kannel_url=str(server.make_url("/")), kannel_username="pipit", kannel_password="secret"
         )
-        await KannelSmsGateway(settings).send_code(ALICE_PHONE, "123456")
+        await KannelSmsGateway(settings).send_code(ALICE_PHONE, "123456", "en")
 
 
 @pytest.mark.parametrize(

@@ -21,7 +21,7 @@ import { codeRequested } from '../../src/redux/account-slice';
 import { formatPhoneNumber } from '../../src/utils/phone-number';
 
 export default function WelcomeScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
   const account = useAccount();
   const { phoneE164: storedNumber, refusalCode } = useSelector((state) => state.account);
@@ -31,7 +31,7 @@ export default function WelcomeScreen() {
 
   const sendCode = useAsyncAction(async () => {
     setIsConfirmingErase(false);
-    await account.requestCode(phoneE164);
+    await account.requestCode(phoneE164, i18n.language);
     // In the store and not in the URL, so that a link cannot skip the warning about erasing.
     dispatch(codeRequested(phoneE164));
     router.navigate('/verify-code');

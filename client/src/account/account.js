@@ -74,10 +74,11 @@ export class Account extends EventEmitter {
     await this.#database?.close();
   }
 
-  async requestCode(phoneE164) {
+  /** `locale` is a BCP 47 tag that selects the language of the SMS. */
+  async requestCode(phoneE164, locale) {
     // Welcome shows during an erasure, whose end would reset a sign-in in progress.
     await this.#erasure;
-    return requestCode(this.#http, { phoneE164 });
+    return requestCode(this.#http, { phoneE164, locale });
   }
 
   /**
@@ -116,7 +117,7 @@ export class Account extends EventEmitter {
       throw error;
     }
     // The relay's refusal of the token can overtake the response.
-    if (this.context) await this.#stopAndErase();
+    await (this.context ? this.#stopAndErase() : this.#erasure);
   }
 
   /** Returns the same keys until sign-in succeeds: only an identical request may reuse a code. */

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from './use-async-action';
 import { useCountdown } from './use-countdown';
@@ -9,6 +10,7 @@ const RESEND_DELAY_SECONDS = 60;
 
 /** Holds the state of signing in as `phoneE164`. A complete code is submitted at once. */
 export function useCodeEntry(phoneE164) {
+  const { i18n } = useTranslation();
   const account = useAccount();
   const [code, setCode] = useState('');
   const [lockSeconds, startLock] = useCountdown();
@@ -25,7 +27,7 @@ export function useCodeEntry(phoneE164) {
 
   const resend = useAsyncAction(async () => {
     verify.clearError();
-    await account.requestCode(phoneE164).catch(handleLockError);
+    await account.requestCode(phoneE164, i18n.language).catch(handleLockError);
     setCode('');
     startResendDelay(RESEND_DELAY_SECONDS);
   });

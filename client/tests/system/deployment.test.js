@@ -170,6 +170,12 @@ test('a code request fails while Kannel is down, and its retry succeeds', async 
   expect(await cluster.kannel.readCode(body.phoneE164)).toHaveLength(6);
 });
 
+test('an Arabic SMS reaches the SMSC intact', async () => {
+  const phoneE164 = allocatePhoneNumber();
+  await requestCode(createHttp(), { phoneE164, locale: 'ar-EG' });
+  expect(await cluster.kannel.readText(phoneE164)).toMatch(/^رمزك في Pipit هو \d{6}$/);
+});
+
 test("the address limit counts the client's address, whatever its X-Forwarded-For", async () => {
   const http = createHttp({ validateStatus: null });
   const statuses = [];

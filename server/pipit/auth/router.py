@@ -34,7 +34,7 @@ async def request_code(
     try:
         async with sms_limiter.reserve_message(body.phone_e164, client_address):
             code = await service.create_code(session, body.phone_e164, settings.secret_key)
-            await gateways.sms.send_code(body.phone_e164, code)
+            await gateways.sms.send_code(body.phone_e164, code, body.locale)
     except DomainError as error:
         metrics.CODE_REQUESTS.labels(error.code).inc()
         raise

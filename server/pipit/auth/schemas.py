@@ -1,13 +1,20 @@
 from pydantic import Field
 
+from pipit.auth.sms_text import FALLBACK_LANGUAGE
 from pipit.schemas import ApiModel
 
 
-class CodeRequest(ApiModel):
+class PhoneNumberRequest(ApiModel):
     phone_e164: str = Field(max_length=32, examples=["+12025550142"])
 
 
-class VerifyRequest(CodeRequest):
+class CodeRequest(PhoneNumberRequest):
+    locale: str = Field(
+        default=FALLBACK_LANGUAGE, description="A BCP 47 tag, which selects the language of the SMS"
+    )
+
+
+class VerifyRequest(PhoneNumberRequest):
     code: str = Field(pattern=r"^[0-9]{6}$")
     public_identity_key: str = Field(
         pattern=r"^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$",

@@ -7,6 +7,7 @@ import httpx
 from pydantic import HttpUrl, SecretStr
 
 from pipit.auth.service import CODE_LIFETIME
+from pipit.auth.sms_text import format_code_text
 from pipit.gateways.sms import SmsUnavailableError, SmsUnconfirmedError, SmsUnsupportedError
 from pipit.settings import EnvironmentSettings
 
@@ -15,6 +16,8 @@ logger = logging.getLogger(__name__)
 REQUEST_TIMEOUT_SECONDS = 10
 QUEUED_PREFIX = "3: Queued"
 NOT_ROUTABLE_PREFIX = "Not routable"
+GSM_CODING = "0"
+UCS2_CODING = "2"
 
 
 class KannelSettings(EnvironmentSettings):
@@ -28,9 +31,9 @@ class KannelSmsGateway:
     def __init__(self, settings: KannelSettings) -> None:
         self._settings = settings
 
-    async def send_code(self, phone_e164: str, code: str) -> None:
+    async def send_code(self, phone_e164: str, code: str, locale: str) -> None:
         try:
-            response = await self._post_message(phone_e164, f"Your Pipit code is {code}")
+            response = await self._post_message(phone_e164, format_code_text(code, locale))
         except (httpx.ConnectError, httpx.ConnectTimeout) as error:
             logger.error("Kannel is unreachable")
             raise SmsUnavailableError("The SMS gateway is unreachable") from error
@@ -48,7 +51,8 @@ class KannelSmsGateway:
     async def _post_message(self, phone_e164: str, text: str) -> httpx.Response:
         # Headers and a body keep the password and the code out of logged URLs.
         headers = {
-            "Content-Type": "text/plain",
+            "Content-Type": "text/plain; charset=UTF-8",
+            "X-Kannel-Coding": GSM_CODING if text.isascii() else UCS2_CODING,
             "X-Kannel-Username": self._settings.kannel_username,
             "X-Kannel-Password": self._settings.kannel_password.get_secret_value(),
             "X-Kannel-From": self._settings.kannel_sender,

@@ -17,5 +17,5 @@ class SmsUnsupportedError(DomainError):
 
 
 class SmsGateway(Protocol):
-    async def send_code(self, phone_e164: str, code: str) -> None:
-        """Send the sign-in `code` to `phone_e164`, or raise one of this module's errors."""
+    async def send_code(self, phone_e164: str, code: str, locale: str) -> None:
+        """Send `code` to `phone_e164` in `locale`, or raise one of this module's errors."""
