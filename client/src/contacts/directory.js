@@ -4,7 +4,13 @@ import { isTrustedContact } from './strangers';
 import { downloadAvatar, fetchProfiles, lookUpUsers } from '../api/users';
 import { DAY_MS } from '../constants/time';
 import { getAvatarImage, saveAvatarImage } from '../db/avatars';
-import { getContact, listContacts, listUnknownUserIds, saveContactProfile } from '../db/contacts';
+import {
+  getContact,
+  listContacts,
+  listUnknownUserIds,
+  markContactDeleted,
+  saveContactProfile,
+} from '../db/contacts';
 import { hasWrittenInSharedGroup } from '../db/groups';
 import { savePhoneLookups } from '../db/phone-lookups';
 import { applyKeyChange } from '../messaging/key-change';
@@ -43,8 +49,7 @@ export class Directory {
     let request = Promise.resolve();
     for (const batch of splitIntoBatches(newIds, MAX_PROFILES_PER_REQUEST)) {
       request = request
-        .then(() => fetchProfiles(this.#context.http, batch))
-        .then((profiles) => this.#saveProfiles(profiles))
+        .then(() => this.#refreshBatch(batch))
         .finally(() => batch.forEach((userId) => this.#profileRequests.delete(userId)));
       for (const userId of batch) this.#profileRequests.set(userId, request);
     }
@@ -62,7 +67,8 @@ export class Directory {
   async refreshStaleProfile(userId) {
     const { database, clock } = this.#context;
     const contact = await getContact(database, userId);
-    if (contact && Math.abs(clock.now() - contact.fetchedAt) > MAX_PROFILE_AGE_MS) {
+    if (!contact || contact.isDeleted) return;
+    if (Math.abs(clock.now() - contact.fetchedAt) > MAX_PROFILE_AGE_MS) {
       await this.refreshProfiles([userId]);
     }
   }
@@ -102,6 +108,16 @@ export class Directory {
       if (image) await saveAvatarImage(database, userId, avatarRef, image);
       return image;
     });
+  }
+
+  async #refreshBatch(userIds) {
+    const { database, http } = this.#context;
+    const profiles = await fetchProfiles(http, userIds);
+    await this.#saveProfiles(profiles);
+    const deletedIds = userIds.filter((userId) => !profiles.some(({ id }) => id === userId));
+    for (const userId of deletedIds) {
+      await database.runInTransaction((tx) => markContactDeleted(tx, userId));
+    }
   }
 
   #saveProfiles(profiles) {

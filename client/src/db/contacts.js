@@ -1,10 +1,13 @@
+/** SQL for the latest account of each number, without the accounts known to be deleted. */
+export const SELECT_CURRENT_CONTACTS = `SELECT *, MAX(fetchedAt) AS fetchedAt FROM contacts
+  GROUP BY phoneE164 HAVING NOT isDeleted`;
+
 export function getContact(db, userId) {
   return db.getFirst('SELECT * FROM contacts WHERE userId = ?', [userId]);
 }
 
-/** Returns one contact per number: the latest, if the number has had several accounts. */
 export function listContacts(db) {
-  return db.getAll('SELECT *, MAX(fetchedAt) AS fetchedAt FROM contacts GROUP BY phoneE164');
+  return db.getAll(SELECT_CURRENT_CONTACTS);
 }
 
 export async function listUnknownUserIds(db, userIds) {
@@ -32,6 +35,15 @@ export function saveContactProfile(db, profile, fetchedAt) {
        publicIdentityKey = excluded.publicIdentityKey,
        fetchedAt = excluded.fetchedAt`,
     [id, phoneE164, displayName, avatarRef, publicIdentityKey, fetchedAt, phoneE164],
+  );
+}
+
+/** Also deletes the lookup of the contact's number, which may have a new account. */
+export async function markContactDeleted(tx, userId) {
+  await tx.run('UPDATE contacts SET isDeleted = 1 WHERE userId = ?', [userId]);
+  await tx.run(
+    'DELETE FROM phoneLookups WHERE phoneE164 = (SELECT phoneE164 FROM contacts WHERE userId = ?)',
+    [userId],
   );
 }
 

@@ -1,3 +1,5 @@
+import { SELECT_CURRENT_CONTACTS } from './contacts';
+
 /**
  * Returns, as conversations, the user's current groups and the unblocked contacts that have a chat
  * or an address book entry. Recent chats come first. A number counts only with its latest account.
@@ -11,7 +13,7 @@ export function listForwardTargets(db) {
      UNION ALL
      SELECT userId, 'direct', NULL, COALESCE(sortKey, 0),
        phoneE164, displayName, addressBookName, avatarRef
-     FROM (SELECT *, MAX(fetchedAt) FROM contacts GROUP BY phoneE164)
+     FROM (${SELECT_CURRENT_CONTACTS})
      LEFT JOIN conversations ON id = userId
      WHERE blockedAt IS NULL AND (sortKey > 0 OR addressBookName IS NOT NULL)
      ORDER BY sortKey DESC, addressBookName COLLATE NOCASE`,

@@ -5,7 +5,7 @@ import { createPendingBatch, EnvelopeBatcher } from './envelope-batcher';
 import { encodeItemContent } from './item-codec';
 import { buildNextEnvelope } from './next-envelope';
 import { PeerState } from './peer-state';
-import { listUnknownUserIds } from '../db/contacts';
+import { listUnknownUserIds, markContactDeleted } from '../db/contacts';
 import { allocateSequence } from '../db/outbound-streams';
 import { insertOutboxItem, listOutboxPeers } from '../db/outbox';
 import { splitIntoBatches } from '../utils/arrays';
@@ -209,6 +209,7 @@ export class Outbox {
 
   async #abandonDeletedAccount(tx, peerId) {
     await abandonOutbox(tx, peerId, 'accountDeleted');
+    await markContactDeleted(tx, peerId);
     tx.afterCommit(() => {
       this.getPeerState(peerId).awaitedReply = null;
       this.#context.events.emit('accountDeleted', peerId);

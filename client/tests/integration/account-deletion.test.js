@@ -1,7 +1,10 @@
 import { setUpServer } from './real-server';
+import { syncEntries } from '../../../dev/testing/address-book';
+import { waitForStatus } from '../../../dev/testing/receipts';
 import { waitUntil } from '../../../dev/testing/wait-until';
 import { loadAuthorization, loadKeyPair } from '../../src/account/credentials';
 import { ApiError } from '../../src/api/http-client';
+import { listForwardTargets } from '../../src/db/forward-targets';
 import { getGroup } from '../../src/db/groups';
 import { createGroup } from '../../src/messaging/groups/actions';
 import { isAdmin } from '../../src/messaging/groups/group-state';
@@ -57,12 +60,35 @@ test('the last admin’s role passes to the longest-standing member', async () =
   expect(await waitUntil(() => isGroupAdmin(bob, groupId))).toBe(true);
 });
 
-test('a message to the deleted account fails with the reason', async () => {
-  const { userId } = alice;
-  await alice.account.deleteAccount();
-  await bob.sendText(userId, 'Are you there?');
-  const reason = await waitUntil(async () => (await bob.listMessages(userId)).at(-1).failureReason);
-  expect(reason).toBe('accountDeleted');
+describe('after a message to the deleted account', () => {
+  let identity;
+  let entries;
+
+  beforeEach(async () => {
+    ({ identity } = alice.account);
+    entries = [{ id: '1', name: 'Alice', phoneNumbers: [identity.phoneE164] }];
+    await bob.context.directory.findUserId(identity.phoneE164);
+    await alice.account.deleteAccount();
+    await bob.sendText(identity.userId, 'Are you there?');
+    await waitForStatus(bob, identity, 'failed');
+  });
+
+  test('the message shows the reason', async () => {
+    expect((await bob.listMessages(identity.userId)).at(-1).failureReason).toBe('accountDeleted');
+  });
+
+  test('the address book no longer matches the account', async () => {
+    expect((await syncEntries(bob, entries)).contacts).toEqual([]);
+  });
+
+  test('the address book matches a new account of the number', async () => {
+    await alice.signIn({ phoneE164: identity.phoneE164 });
+    expect((await syncEntries(bob, entries)).contacts).toMatchObject([{ userId: alice.userId }]);
+  });
+
+  test('the account is not a forward target', async () => {
+    expect(await listForwardTargets(bob.context.database)).toEqual([]);
+  });
 });
 
 test('offline, nothing is erased and no group is left', async () => {

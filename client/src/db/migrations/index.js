@@ -9,6 +9,7 @@ import createMessageActions from './008-message-actions';
 import createSearch from './009-search';
 import createNotifications from './010-notifications';
 import addSeenCalls from './011-seen-calls';
+import addDeletedAccounts from './012-deleted-accounts';
 
 // `PRAGMA user_version` counts the applied entries. Append only; never edit a released one.
 export const MIGRATIONS = [
@@ -23,4 +24,5 @@ export const MIGRATIONS = [
   createSearch,
   createNotifications,
   addSeenCalls,
+  addDeletedAccounts,
 ];
