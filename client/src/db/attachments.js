@@ -84,12 +84,12 @@ export async function listSharedMedia(db, conversationId, kinds) {
   return rows.map(parseMessageRow);
 }
 
-/** Returns `{ conversationId, fileCount, sizeBytes }` for the stored files, largest first. */
+/** Returns `{ conversationId, fileCount, sizeBytes }` for each conversation's complete files. */
 export function listStorageUsage(db) {
   return db.getAll(
     `SELECT conversationId, COUNT(*) AS fileCount, SUM(sizeBytes) AS sizeBytes
      FROM attachments JOIN messages ON id = messageId WHERE downloadState = 'done'
-     GROUP BY conversationId ORDER BY 3 DESC`,
+     GROUP BY conversationId`,
   );
 }
 

@@ -1,15 +1,18 @@
+import { useCallback } from 'react';
+
 import { useLiveQuery } from './use-live-query';
-import { listStorageUsage } from '../db/attachments';
+import { useAccountContext } from './use-runtime';
 import { getConversation } from '../db/conversations';
+import { measureStorageUsage } from '../media/storage-usage';
 
-const STORAGE_TABLES = ['attachments', 'messages', 'conversations'];
+const STORAGE_TABLES = ['attachments', 'messages', 'conversations', 'discardedFiles'];
 
-async function queryStorageUsage(db) {
-  const rows = await listStorageUsage(db);
+async function queryStorageUsage(context) {
+  const rows = await measureStorageUsage(context);
   const entries = await Promise.all(
     rows.map(async (row) => ({
       ...row,
-      conversation: await getConversation(db, row.conversationId),
+      conversation: await getConversation(context.database, row.conversationId),
     })),
   );
   return { entries, totalBytes: rows.reduce((total, row) => total + row.sizeBytes, 0) };
@@ -17,5 +20,7 @@ async function queryStorageUsage(db) {
 
 /** `data` is `{ totalBytes, entries }`, with each entry `{ conversation, fileCount, sizeBytes }`. */
 export function useStorageUsage() {
-  return useLiveQuery(queryStorageUsage, STORAGE_TABLES);
+  const context = useAccountContext();
+  const query = useCallback(() => queryStorageUsage(context), [context]);
+  return useLiveQuery(query, STORAGE_TABLES);
 }

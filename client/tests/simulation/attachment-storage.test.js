@@ -1,10 +1,11 @@
 import { LARGE_FILE, setUpAttachmentPhones, SMALL_FILE } from './attachment-phones';
 import { exchangeText } from './two-phones';
 import { readLatestFile } from '../../../dev/testing/attachments';
-import { listSharedMedia, listStorageUsage } from '../../src/db/attachments';
+import { listSharedMedia } from '../../src/db/attachments';
 import { cancelDownload } from '../../src/media/download';
 import { forwardAttachment } from '../../src/media/send-attachment';
 import { clearMedia } from '../../src/media/storage';
+import { measureStorageUsage } from '../../src/media/storage-usage';
 import { deleteMessageLocally } from '../../src/messaging/actions/deletions';
 
 const fixture = setUpAttachmentPhones();
@@ -15,7 +16,7 @@ describe('a file that is not downloaded', () => {
   beforeEach(() => fixture.deliverFile(LARGE_FILE));
 
   test('does not count as storage use', async () => {
-    expect(await listStorageUsage(fixture.bob.context.database)).toEqual([
+    expect(await measureStorageUsage(fixture.bob.context)).toEqual([
       { conversationId: fixture.alice.userId, fileCount: 1, sizeBytes: SMALL_FILE.length },
     ]);
   });
@@ -35,17 +36,33 @@ test('clearing media keeps a file that is still to be delivered', async () => {
   expect(alice.adapters.files.listFiles()).toEqual([`${undelivered.id}.bin`]);
 });
 
+/** Leaves about half of LARGE_FILE as the only media on Bob's phone. */
+async function cancelDownloadHalfway() {
+  const { simulation, bob } = fixture;
+  await clearMedia(bob.context);
+  await fixture.deliverFile(LARGE_FILE);
+  await fixture.tapDownload();
+  await fixture.advanceUntilHalfway('downloadedBytes');
+  await cancelDownload(bob.context, (await fixture.getReceivedAttachment()).messageId);
+  await simulation.advanceTime();
+}
+
+test('the received part of a cancelled download counts as storage use', async () => {
+  const { alice, bob } = fixture;
+  await cancelDownloadHalfway();
+  const { files } = bob.adapters;
+  const fileSizes = await Promise.all(files.listFiles().map((path) => files.getSize(path)));
+  const sizeBytes = fileSizes.reduce((total, size) => total + size);
+  expect(await measureStorageUsage(bob.context)).toEqual([
+    { conversationId: alice.userId, fileCount: 1, sizeBytes },
+  ]);
+});
+
 describe('clearing media after a cancelled download', () => {
   beforeEach(async () => {
-    const { simulation, bob } = fixture;
-    await clearMedia(bob.context);
-    await fixture.deliverFile(LARGE_FILE);
-    await fixture.tapDownload();
-    await fixture.advanceUntilHalfway('downloadedBytes');
-    await cancelDownload(bob.context, (await fixture.getReceivedAttachment()).messageId);
-    await simulation.advanceTime();
-    await clearMedia(bob.context);
-    await simulation.advanceTime();
+    await cancelDownloadHalfway();
+    await clearMedia(fixture.bob.context);
+    await fixture.simulation.advanceTime();
   });
 
   test('erases the received part', () => {
