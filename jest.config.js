@@ -60,10 +60,13 @@ module.exports = {
   // The first native test also transforms every route.
   testTimeout: 300_000,
   projects: [
-    createNodeProject('unit', [
-      '<rootDir>/client/src/**/*.test.js',
-      '<rootDir>/client/tests/simulation/**/*.test.js',
-    ]),
+    {
+      ...createNodeProject('unit', [
+        '<rootDir>/client/src/**/*.test.js',
+        '<rootDir>/client/tests/simulation/**/*.test.js',
+      ]),
+      setupFilesAfterEnv: ['<rootDir>/client/tests/simulation/setup.js'],
+    },
     createNodeProject('integration', ['<rootDir>/client/tests/integration/**/*.test.js']),
     createNodeProject('system', ['<rootDir>/client/tests/system/**/*.test.js']),
     createNativeProject('android'),

@@ -1,3 +1,5 @@
+import asyncio
+
 import httpx
 import pytest
 from sqlmodel import SQLModel
@@ -36,7 +38,9 @@ def gateways():
 
 
 @pytest.fixture
-async def app(settings, gateways):
+async def app(settings, gateways, monkeypatch):
+    # Jobs follow the wall clock, and would change the rows that a test has just aged.
+    monkeypatch.setattr("pipit.jobs.list_jobs", lambda settings, gateways: [])
     app = create_app(settings, gateways)
     async with app.state.session_factory() as session:
         for table in reversed(SQLModel.metadata.sorted_tables):
@@ -94,3 +98,16 @@ async def open_socket(server_port):
 @pytest.fixture
 async def alice_socket(open_socket, alice):
     return await open_socket(alice)
+
+
+@pytest.fixture
+def advance_loop_time():
+    """Return a function that advances the event loop's clock, so that its timers fire early."""
+
+    def advance_time(seconds):
+        loop = asyncio.get_running_loop()
+        get_time = loop.time
+        # Not undone, because the clock must stay monotonic. Each test has a new loop.
+        loop.time = lambda: get_time() + seconds
+
+    return advance_time

@@ -1,7 +1,10 @@
 import asyncio
 
+# Only a failing test waits this long.
+TIMEOUT_SECONDS = 30
 
-async def wait_until(predicate, timeout_seconds=10):
-    async with asyncio.timeout(timeout_seconds):
+
+async def wait_until(predicate):
+    async with asyncio.timeout(TIMEOUT_SECONDS):
         while not predicate():  # noqa: ASYNC110
             await asyncio.sleep(0.01)

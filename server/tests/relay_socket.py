@@ -7,8 +7,7 @@ from socketio import packet
 from websockets.asyncio.client import connect
 
 from pipit.relay.packet import EVENT_CODES, EVENT_NAMES
-
-TIMEOUT_SECONDS = 10
+from tests.polling import TIMEOUT_SECONDS
 
 
 class RelaySocket:

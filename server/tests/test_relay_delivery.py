@@ -6,11 +6,8 @@ from sqlmodel import select, update
 from pipit.clock import get_utc_now
 from pipit.relay.hints import delete_expired_hints
 from pipit.relay.models import DeliveryHint
+from pipit.relay.packet import EVENT_CODES
 from tests.polling import wait_until
-
-SHORT_REPLY_TIMEOUT = pytest.mark.parametrize(
-    "setting_overrides", [{"relay_reply_timeout_seconds": 1}]
-)
 
 
 @pytest.fixture
@@ -24,6 +21,11 @@ async def pushed_tokens(client, gateways, alice, bob):
         body = {"pushToken": account.id}
         await client.put("/users/me/push-token", json=body, headers=account.headers)
     return gateways.push.pushed_tokens
+
+
+@pytest.fixture
+def expire_reply_timers(advance_loop_time, settings):
+    return lambda: advance_loop_time(settings.relay_reply_timeout_seconds)
 
 
 async def list_hints(session):
@@ -58,27 +60,35 @@ async def test_offline_recipient_gets_a_hint_on_connect(alice, bob, alice_socket
     assert await (await open_socket(bob)).receive_event() == ["msg:pending", [alice.id]]
 
 
-@SHORT_REPLY_TIMEOUT
-async def test_unanswered_envelope_becomes_a_hint(alice, bob, alice_socket, bob_socket):
+async def test_unanswered_envelope_becomes_a_hint(
+    alice, bob, alice_socket, bob_socket, expire_reply_timers
+):
     await alice_socket.emit("msg:send", [[bob.id, b"x", False]])
     await bob_socket.receive_event()
+    expire_reply_timers()
     assert await bob_socket.receive_event() == ["msg:pending", [alice.id]]
 
 
-@SHORT_REPLY_TIMEOUT
-async def test_one_reply_does_not_answer_two_envelopes(alice, bob, alice_socket, bob_socket):
+async def test_one_reply_does_not_answer_two_envelopes(
+    alice, bob, alice_socket, bob_socket, expire_reply_timers
+):
     await alice_socket.emit("msg:send", [[bob.id, b"1", False], [bob.id, b"2", False]])
     await bob_socket.emit("msg:deliver", alice.id, b"receipt")
+    expire_reply_timers()
     events = [(await bob_socket.receive_event())[0] for _ in range(3)]
     assert events == ["msg:send", "msg:send", "msg:pending"]
 
 
-@SHORT_REPLY_TIMEOUT
-async def test_answered_envelope_leaves_no_hint(session, alice, bob, alice_socket, bob_socket):
+async def test_answered_envelope_leaves_no_hint(
+    session, alice, bob, alice_socket, bob_socket, expire_reply_timers
+):
     await alice_socket.emit("msg:send", [[bob.id, b"x", False]])
     await bob_socket.emit("msg:deliver", alice.id, b"receipt")
-    await asyncio.sleep(1.3)
-    assert await list_hints(session) == []
+    # The hint of this unanswered envelope shows that the timers have fired.
+    await bob_socket.emit("msg:send", [[alice.id, b"x", False]])
+    expire_reply_timers()
+    await alice_socket.receive_frame({EVENT_CODES["msg:pending"]})
+    assert await list_hints(session) == [(alice.id, bob.id)]
 
 
 async def test_reply_is_forwarded_without_a_running_timer(alice, bob, alice_socket, bob_socket):
@@ -127,10 +137,12 @@ async def test_request_for_an_offline_sender_sends_a_push(alice, bob_socket, pus
     assert pushed_tokens == [alice.id]
 
 
-async def test_read_sends_no_push(bob, alice_socket, pushed_tokens):
+async def test_read_sends_no_push(alice, bob, alice_socket, pushed_tokens):
     await alice_socket.emit("msg:read", [[bob.id, b"x", True]])
-    await asyncio.sleep(0.3)
-    assert pushed_tokens == []
+    # A push for the read would have been scheduled before this one.
+    await alice_socket.emit("msg:pending", [[alice.id, True]])
+    await wait_until(lambda: pushed_tokens)
+    assert pushed_tokens == [alice.id]
 
 
 async def test_clean_up_deletes_expired_hints(session, bob, alice_socket):

@@ -13,9 +13,10 @@ async def test_invalid_token_is_refused(open_socket):
     assert await (await open_socket()).authenticate("not-a-token") == "token_invalid"
 
 
-@pytest.mark.parametrize("setting_overrides", [{"relay_authentication_timeout_seconds": 0.2}])
-async def test_unauthenticated_socket_is_closed(open_socket):
-    assert await (await open_socket()).wait_for_close() == (1008, "Authentication timed out")
+async def test_unauthenticated_socket_is_closed(open_socket, settings, advance_loop_time):
+    socket = await open_socket()
+    advance_loop_time(settings.relay_authentication_timeout_seconds)
+    assert await socket.wait_for_close() == (1008, "Authentication timed out")
 
 
 async def test_new_socket_replaces_the_previous_one(open_socket, alice):

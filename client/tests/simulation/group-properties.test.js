@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { describeRoster } from './group-phones';
-import { disableReconnectJitter, getPropertyOptions } from './property-runs';
+import { getPropertyOptions } from './property-runs';
 import { Simulation } from '../../../dev/simulation/simulation';
 import { ApiError } from '../../src/api/http-client';
 import { HOUR_MS } from '../../src/constants/time';
@@ -91,8 +91,6 @@ async function expectEqualRosters(simulation, phones, groupId) {
     expect(listMemberIds(group).sort()).toEqual(members.map(({ phone }) => phone.userId));
   }
 }
-
-disableReconnectJitter();
 
 test('every member ends with the same roster and an admin, and then traffic stops', async () => {
   const stepLists = fc.array(step, { minLength: 5, maxLength: 40, size: 'max' });

@@ -5,9 +5,3 @@ export function getPropertyOptions(defaultRunCount) {
     numRuns: Number(process.env.PROPERTY_RUNS ?? defaultRunCount),
   };
 }
-
-/** Reconnect jitter is the only timing that does not come from the seed. */
-export function disableReconnectJitter() {
-  beforeAll(() => jest.spyOn(Math, 'random').mockReturnValue(0.5));
-  afterAll(() => jest.restoreAllMocks());
-}

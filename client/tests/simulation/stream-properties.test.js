@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { disableReconnectJitter, getPropertyOptions } from './property-runs';
+import { getPropertyOptions } from './property-runs';
 import { Simulation } from '../../../dev/simulation/simulation';
 import { HOUR_MS } from '../../src/constants/time';
 
@@ -56,8 +56,6 @@ async function runScenario(simulation, roundTrips, steps) {
   await simulation.advanceTime(2 * HOUR_MS);
   return sides;
 }
-
-disableReconnectJitter();
 
 test('every text arrives once and in order, and then traffic stops', async () => {
   const steps = fc.array(step, { minLength: 5, maxLength: 50, size: 'max' });

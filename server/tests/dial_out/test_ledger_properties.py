@@ -56,7 +56,7 @@ async def apply_operation(session, user_id, operation):
 @hypothesis_settings(
     max_examples=40,
     deadline=None,
-    database=None,
+    derandomize=True,
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 @given(operations=strategies.lists(OPERATIONS, min_size=4, max_size=16))
