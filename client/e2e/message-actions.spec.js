@@ -162,3 +162,17 @@ test('a long press on any kind of bubble opens the menu and presses no control',
   await sendMessage(ben.context, userId, { kind: 'location', details });
   await expectOnlyMenu(phone.getMessages('Ben’s location').getByRole('button'));
 });
+
+test('the menu has a row that opens each link of a message', async () => {
+  const urls = ['https://pipit.example/map', 'https://pipit.example/rota'];
+  await phone.page.evaluate(() => {
+    globalThis.openedUrls = [];
+    globalThis.open = (url) => globalThis.openedUrls.push(url);
+  });
+  await ben.sendText(userId, `See ${urls[0]} and ${urls[1]}, mainly ${urls[0]}`);
+  for (const url of urls) {
+    await openMessageMenu(phone, phone.getMessages('See'));
+    await phone.getRow('Open link').filter({ hasText: url }).click();
+  }
+  await expect.poll(() => phone.page.evaluate(() => globalThis.openedUrls)).toEqual(urls);
+});
