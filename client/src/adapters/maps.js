@@ -3,13 +3,15 @@ import { openURL } from 'expo-linking';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 
-const VISIBLE_DEGREES = 0.01;
+// Android reads `zoom` and iOS `altitude`. Android would apply an `initialRegion` only after it has
+// started to load a world map, and loses its size if that precedes the layout.
+const CAMERA = { heading: 0, pitch: 0, zoom: 15, altitude: 3000 };
 
 function PositionMap({ position: { latitude, longitude, accuracyM }, color }) {
   const center = { latitude, longitude };
   return (
     <MapView
-      initialRegion={{ ...center, latitudeDelta: VISIBLE_DEGREES, longitudeDelta: VISIBLE_DEGREES }}
+      initialCamera={{ ...CAMERA, center }}
       toolbarEnabled={false}
       style={StyleSheet.absoluteFill}
     >

@@ -35,6 +35,19 @@ test('the map is mounted only after a tap', async () => {
   expect(countMaps()).toBe(1);
 });
 
+test('the map is created with its camera on the position', async () => {
+  renderMapLink({ hasAndroidMapsKey: true });
+  await userEvent.press(screen.getByRole('button'));
+  // Android throws without a heading or a pitch.
+  expect(screen.UNSAFE_getByType('MapView').props.initialCamera).toEqual({
+    center: { latitude: POSITION.latitude, longitude: POSITION.longitude },
+    heading: 0,
+    pitch: 0,
+    zoom: expect.any(Number),
+    altitude: expect.any(Number),
+  });
+});
+
 test('without an API key, Android opens the maps app and only iOS mounts a map', async () => {
   renderMapLink({ hasAndroidMapsKey: false });
   await userEvent.press(screen.getByRole('button'));
