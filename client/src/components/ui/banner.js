@@ -5,6 +5,7 @@ import { Icon } from './icon';
 import { Presence, PresenceTransition } from './presence';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useFormat } from '../../hooks/use-format';
 
 const TONES = {
@@ -16,6 +17,7 @@ const TONES = {
 
 function BannerContent({ tone, icon = CircleAlert, title, message, action, className = '' }) {
   const { fill, accent } = TONES[tone];
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role="alert"

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Input } from './input';
 import { LEFT_TO_RIGHT_STYLE, Text } from './text';
+import { useAnnouncement } from '../../hooks/use-announcement';
 
 const LEFT_ALIGNED_STYLE = { textAlign: 'left', writingDirection: 'ltr' };
 
@@ -29,6 +30,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const frame = getFieldClassName({ isInvalid: Boolean(error), isFocused });
   const note = error || hint;
+  useAnnouncement(error);
   return (
     <View className="gap-2">
       {!isLabelHidden && (
@@ -52,12 +54,7 @@ export function TextField({
         {trailing}
       </View>
       {note ? (
-        <Text
-          aria-live="polite"
-          variant="small"
-          color={error ? 'error' : 'text-muted'}
-          className="px-1"
-        >
+        <Text variant="small" color={error ? 'error' : 'text-muted'} className="px-1">
           {note}
         </Text>
       ) : null}
