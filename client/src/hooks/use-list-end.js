@@ -6,6 +6,7 @@ export const END_THRESHOLD = 0.2;
 /**
  * Tracks whether the FlashList of `page` `isAtEnd`. FlashList's autoscroll stops following if more
  * messages arrive during its animation, so `resumeAutoscroll` continues until a scroll upwards.
+ * On iOS that animation also falls behind the keyboard's, so call `keepEndVisible` on each layout.
  */
 export function useListEnd(listRef, { key, messages, hasNewerMessages }) {
   const [isAtEnd, setIsAtEnd] = useState(true);
@@ -13,10 +14,11 @@ export function useListEnd(listRef, { key, messages, hasNewerMessages }) {
   const lastMessageId = useRef(null);
   const isFollowing = () => lastScroll.current?.key === key && lastScroll.current.isFollowing;
 
-  function recordOffset() {
+  function recordOffset(scrollEvent) {
     const list = listRef.current;
     const offset = list.getAbsoluteLastScrollOffset();
-    const { height } = list.getWindowSize();
+    // The scroll that follows a change of height can precede FlashList's own measurement.
+    const { height } = scrollEvent?.layoutMeasurement ?? list.getWindowSize();
     const endDistance = list.getChildContainerDimensions().height - offset - height;
     const isNearEnd = endDistance <= END_THRESHOLD * height && !hasNewerMessages;
     const isCatchingUp = isFollowing() && offset >= lastScroll.current.offset;
@@ -31,5 +33,9 @@ export function useListEnd(listRef, { key, messages, hasNewerMessages }) {
     if (isFollowing()) listRef.current?.getNativeScrollRef().scrollToEnd();
   }
 
-  return { isAtEnd, recordOffset, resumeAutoscroll };
+  function keepEndVisible() {
+    if (isFollowing()) listRef.current?.getNativeScrollRef().scrollToEnd({ animated: false });
+  }
+
+  return { isAtEnd, keepEndVisible, recordOffset, resumeAutoscroll };
 }

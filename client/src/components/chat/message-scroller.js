@@ -20,7 +20,7 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
   const { listRef, highlightedId, scrollToLatest } = navigation;
   const { unseenCount, markSeen } = useUnseenCount(conversation.id, unreadSummary.readPosition);
   const newMessageIds = useNewMessageIds(conversation.id);
-  const { isAtEnd, recordOffset, resumeAutoscroll } = useListEnd(listRef, history.page);
+  const listEnd = useListEnd(listRef, history.page);
   const rows = useMemo(
     () => buildMessageRows(messages, clock.now(), unreadSummary),
     [messages, clock, unreadSummary],
@@ -43,16 +43,16 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
     [conversation, highlightedId, lastMessageId, newMessageIds],
   );
 
-  function recordScrollPosition() {
+  function recordScrollPosition({ nativeEvent }) {
     const list = listRef.current;
     if (!list) return;
-    recordOffset();
+    listEnd.recordOffset(nativeEvent);
     const lastVisibleMessage = messages[list.computeVisibleIndices().endIndex];
     if (lastVisibleMessage) markSeen(lastVisibleMessage);
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={listEnd.keepEndVisible}>
       <FlashList
         key={key}
         ref={listRef}
@@ -64,14 +64,16 @@ export function MessageScroller({ conversation, unreadSummary, history, navigati
         maintainVisibleContentPosition={hasNewerMessages ? ANCHORING : AUTOSCROLL_ANCHORING}
         onLoad={recordScrollPosition}
         onScroll={recordScrollPosition}
-        onContentSizeChange={resumeAutoscroll}
+        onContentSizeChange={listEnd.resumeAutoscroll}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={1}
         onEndReached={history.loadNewerMessages}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
       />
-      {!isAtEnd && <ScrollToLatestButton unseenCount={unseenCount} onPress={scrollToLatest} />}
+      {!listEnd.isAtEnd && (
+        <ScrollToLatestButton unseenCount={unseenCount} onPress={scrollToLatest} />
+      )}
     </View>
   );
 }
