@@ -2,26 +2,20 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAccountContext } from '../../hooks/use-runtime';
 import { leaveGroup } from '../../messaging/groups/actions';
 import { listAdminIds } from '../../messaging/groups/group-state';
 import { DeleteChatRow } from '../chat-info/delete-chat';
-import { ErrorBanner } from '../ui/banner';
 import { MenuRow, RowCard } from '../ui/card';
+import { ConfirmActionSheet } from '../ui/confirm-action-sheet';
 import { navigateBack } from '../ui/header';
 import { Presence } from '../ui/presence';
-import { ConfirmSheet } from '../ui/sheet';
 
 export function LeaveGroupCard({ conversation, members }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'groups.leave' });
   const context = useAccountContext();
   const [isConfirming, setIsConfirming] = useState(false);
   const isLastAdmin = conversation.ownRole === 'admin' && listAdminIds({ members }).length === 1;
-  const submitLeave = useAsyncAction(async () => {
-    await leaveGroup(context, conversation.id);
-    navigateBack();
-  });
   return (
     <>
       <RowCard className="m-4">
@@ -35,18 +29,15 @@ export function LeaveGroupCard({ conversation, members }) {
       </RowCard>
       <Presence>
         {isConfirming && (
-          <ConfirmSheet
+          <ConfirmActionSheet
             title={t('title', { title: conversation.title })}
             description={t(
               isLastAdmin && members.length > 1 ? 'lastAdminDescription' : 'description',
             )}
             confirmLabel={t('confirm')}
-            isLoading={submitLeave.isPending}
-            onConfirm={submitLeave.run}
+            action={() => leaveGroup(context, conversation.id).then(() => navigateBack())}
             onClose={() => setIsConfirming(false)}
-          >
-            <ErrorBanner error={submitLeave.error} />
-          </ConfirmSheet>
+          />
         )}
       </Presence>
     </>

@@ -1,22 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { getConversationName } from '../../contacts/names';
-import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAccountContext } from '../../hooks/use-runtime';
 import { clearMedia } from '../../media/storage';
-import { ErrorBanner } from '../ui/banner';
-import { ConfirmSheet } from '../ui/sheet';
+import { ConfirmActionSheet } from '../ui/confirm-action-sheet';
 
 /** Erases the media of `conversation`, or of every conversation without one, after a confirmation. */
 export function ClearMediaSheet({ conversation, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.storage' });
   const context = useAccountContext();
-  const confirmClear = useAsyncAction(async () => {
-    await clearMedia(context, conversation?.id);
-    onClose();
-  });
   return (
-    <ConfirmSheet
+    <ConfirmActionSheet
       title={
         conversation
           ? t('confirmChatTitle', { name: getConversationName(conversation) })
@@ -24,11 +18,8 @@ export function ClearMediaSheet({ conversation, onClose }) {
       }
       description={t('confirmDescription')}
       confirmLabel={t('confirm')}
-      isLoading={confirmClear.isPending}
-      onConfirm={confirmClear.run}
+      action={() => clearMedia(context, conversation?.id)}
       onClose={onClose}
-    >
-      <ErrorBanner error={confirmClear.error} />
-    </ConfirmSheet>
+    />
   );
 }
