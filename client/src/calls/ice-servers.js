@@ -5,15 +5,11 @@ import { ACK_TIMEOUT_MS } from '../messaging/constants';
  * The request uses the relay socket, because a TLS handshake costs more than a call's signalling.
  * It also finds a half-open socket, which would lose the call's signals.
  */
-export function fetchIceServers({ clock, connection }) {
+export function fetchIceServers({ connection }) {
+  connection.expectFrame(ACK_TIMEOUT_MS);
   return new Promise((resolve) => {
-    const reconnectTimer = clock.setTimeout(() => {
-      if (connection.isConnected) connection.reconnect();
-    }, ACK_TIMEOUT_MS);
-
     function requestCredentials() {
       connection.sendEvent('call:turn', ([username, credential, ...urls] = []) => {
-        clock.clearTimeout(reconnectTimer);
         connection.off('connect', requestCredentials);
         resolve(urls.length > 0 ? [{ urls, username, credential }] : []);
       });

@@ -24,6 +24,12 @@ export function attachMedia(context) {
   events.on('databaseChanged', handleDatabaseChange);
   events.on('settingsChanged', () => transfers.refreshTransfers());
   connection.on('connect', () => transfers.skipBackoffs());
+  connection.on('status', () => transfers.refreshTransfers());
+  // An HTTP connection dies together with the socket, but a request waits a minute for its timeout.
+  connection.on('frameTimeout', () => transfers.restartTransfers());
+  events.on('messageQueued', ({ details }) => {
+    if (details?.sizeBytes) connection.probeIdleSocket();
+  });
   calls.on('change', () => transfers.updatePause({ isInCall: calls.isInProgress }));
   events.on('networkChanged', ({ type, isConnected }) => {
     // A request stays bound to the interface that it was sent on.

@@ -42,6 +42,8 @@ export class AckTracker extends EventEmitter {
     const shouldRestartTimer = this.#unackedBytes === 0 || byteCount > this.#unackedBytes;
     this.#unackedBytes += byteCount;
     if (shouldRestartTimer) this.#startAckTimer();
+    // After a silence, a missing ack more likely means a dead socket than a slow link.
+    if (this.#connection.isIdle) this.#connection.expectFrame(this.#getAckTimeoutMs());
     this.#connection.sendEvent(event, entries, (unknownIds = []) => {
       // `msg:pending` follows every reconnect. If its ack reset the count, the backoff would never
       // grow long enough to outlast a large download that delays the other acks.
@@ -58,10 +60,13 @@ export class AckTracker extends EventEmitter {
     this.emit('drain');
   }
 
+  #getAckTimeoutMs() {
+    return ACK_TIMEOUT_MS + this.#unackedBytes * ACK_TIMEOUT_MS_PER_BYTE;
+  }
+
   #startAckTimer() {
-    const timeoutMs = ACK_TIMEOUT_MS + this.#unackedBytes * ACK_TIMEOUT_MS_PER_BYTE;
     this.#clock.clearTimeout(this.#timer);
-    this.#timer = this.#clock.setTimeout(() => this.#handleFailedTry(), timeoutMs);
+    this.#timer = this.#clock.setTimeout(() => this.#handleFailedTry(), this.#getAckTimeoutMs());
   }
 
   #handleFailedTry() {

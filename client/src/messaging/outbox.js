@@ -157,10 +157,12 @@ export class Outbox {
 
   /** A message behind an acknowledged envelope counts as sent, and may still need its push. */
   #handleMessageBehindEnvelope(peerId) {
-    const { database, clock, tasks, visibility } = this.#context;
+    const { connection, database, clock, tasks, visibility } = this.#context;
     const peer = this.getPeerState(peerId);
     const { awaitedReply } = peer;
     if (!awaitedReply) return;
+    // This message emits nothing, and a dead socket would lose the peer's request.
+    connection.probeIdleSocket();
     if (awaitedReply.isAcked) {
       tasks.run(() => database.runInTransaction((tx) => advanceDeliveries(tx, { peerId }, 'sent')));
     }

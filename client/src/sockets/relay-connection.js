@@ -6,6 +6,8 @@ import { getBackoffMs } from '../utils/backoff';
 
 const CONNECT_TIMEOUT_MS = MINUTE_MS;
 const MIN_PROBE_TIMEOUT_MS = 5 * SECOND_MS;
+// Some NATs drop a connection that has been silent for this long.
+const IDLE_SOCKET_MS = 30 * SECOND_MS;
 // The backoff restarts only after this long, so a socket that keeps closing cannot drain data.
 const STABLE_CONNECTION_MS = MINUTE_MS / 2;
 const TOKEN_REFUSALS = ['token_invalid', 'token_revoked'];
@@ -15,7 +17,8 @@ const TOKEN_REFUSALS = ['token_invalid', 'token_revoked'];
  * connection is buffered into the next.
  *
  * Emits each relay event by its name and as 'relayEvent', 'connect', 'disconnect', 'unauthorized'
- * with the refusal code, and 'status' with 'offline', 'connecting' or 'connected'.
+ * with the refusal code, 'status' with 'offline', 'connecting' or 'connected', and 'frameTimeout'
+ * after replacing a socket on which an expected frame did not arrive.
  */
 export class RelayConnection extends EventEmitter {
   status = 'offline';
@@ -26,6 +29,8 @@ export class RelayConnection extends EventEmitter {
   #failureCount = 0;
   #isEnabled = false;
   #connectDurationMs = 0;
+  #lastFrameAt = 0;
+  #frameTimer = null;
 
   constructor({ openSocket, clock }) {
     super();
@@ -35,6 +40,16 @@ export class RelayConnection extends EventEmitter {
 
   get isConnected() {
     return this.status === 'connected';
+  }
+
+  get isConnecting() {
+    return this.status === 'connecting';
+  }
+
+  /** Whether the socket may have died unnoticed: no frame is recent, and none is expected. */
+  get isIdle() {
+    const silenceMs = Math.abs(this.#clock.now() - this.#lastFrameAt);
+    return this.#frameTimer === null && silenceMs >= IDLE_SOCKET_MS;
   }
 
   /** Connects now unless a socket exists, and keeps reconnecting until disconnect(). */
@@ -56,16 +71,52 @@ export class RelayConnection extends EventEmitter {
     if (this.#isEnabled) this.#startAttempt();
   }
 
+  /**
+   * Replaces a connected socket unless a frame arrives within `minTimeoutMs`, or within the longer
+   * time that a slow connect suggests.
+   */
+  expectFrame(minTimeoutMs = 0) {
+    if (!this.isConnected || this.#frameTimer !== null) return;
+    const linkTimeoutMs = MIN_PROBE_TIMEOUT_MS + this.#connectDurationMs;
+    const timeoutMs = Math.max(minTimeoutMs, Math.min(linkTimeoutMs, CONNECT_TIMEOUT_MS));
+    this.#frameTimer = this.#clock.setTimeout(() => {
+      this.reconnect();
+      this.emit('frameTimeout');
+    }, timeoutMs);
+  }
+
   /** Replaces a connected socket unless the relay acknowledges an empty event in time. */
   probeSocket() {
-    const timeoutMs = MIN_PROBE_TIMEOUT_MS + this.#connectDurationMs;
-    this.#setTimer(() => this.reconnect(), Math.min(timeoutMs, CONNECT_TIMEOUT_MS));
-    this.sendEvent('msg:send', [], () => this.#startStabilityTimer());
+    this.expectFrame();
+    this.sendEvent('msg:send', [], () => {});
+  }
+
+  probeIdleSocket() {
+    if (this.isIdle) this.probeSocket();
   }
 
   /** Emits to the relay, or does nothing while disconnected. A final function receives the ack. */
   sendEvent(event, ...args) {
-    if (this.isConnected) this.#socket.emit(event, ...args);
+    if (!this.isConnected) return;
+    if (typeof args.at(-1) === 'function') args.push(this.#wrapAckHandler(args.pop()));
+    this.#socket.emit(event, ...args);
+  }
+
+  #wrapAckHandler(onAck) {
+    return (...args) => {
+      this.#recordFrame();
+      onAck(...args);
+    };
+  }
+
+  #recordFrame() {
+    this.#lastFrameAt = this.#clock.now();
+    this.#clearFrameTimer();
+  }
+
+  #clearFrameTimer() {
+    this.#clock.clearTimeout(this.#frameTimer);
+    this.#frameTimer = null;
   }
 
   #startAttempt() {
@@ -82,19 +133,17 @@ export class RelayConnection extends EventEmitter {
   }
 
   #handleRelayEvent(event, args) {
+    this.#recordFrame();
     this.emit('relayEvent');
     // The relay joins a group's replies into one frame, as pairs of a peer id and an envelope.
     const argumentLists = event === 'msg:deliver' ? splitIntoBatches(args, 2) : [args];
     for (const argumentList of argumentLists) this.emit(event, ...argumentList);
   }
 
-  #startStabilityTimer() {
-    this.#setTimer(() => (this.#failureCount = 0), STABLE_CONNECTION_MS);
-  }
-
   #handleConnect(startedAt) {
     this.#connectDurationMs = Math.abs(this.#clock.now() - startedAt);
-    this.#startStabilityTimer();
+    this.#recordFrame();
+    this.#setTimer(() => (this.#failureCount = 0), STABLE_CONNECTION_MS);
     this.#setStatus('connected');
     this.emit('connect');
   }
@@ -119,6 +168,7 @@ export class RelayConnection extends EventEmitter {
   #closeSocket() {
     const wasConnected = this.isConnected;
     this.#clock.clearTimeout(this.#timer);
+    this.#clearFrameTimer();
     this.#socket?.offAny();
     this.#socket?.removeAllListeners();
     this.#socket?.disconnect();
