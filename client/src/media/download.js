@@ -55,7 +55,7 @@ async function downloadChunk({ adapters, http }, attachment, chunkIndex, options
   while (receivedBytes < ciphertext.length) {
     const offset = chunkOffset + receivedBytes;
     const missingBytes = ciphertext.length - receivedBytes;
-    const byteCount = Math.min(sizer.maxBytes, missingBytes);
+    const byteCount = sizer.getRequestBytes(missingBytes);
     onProgress(offset / blobSize);
     const bytes = await sizer.measureRequest(byteCount, () =>
       downloadBlobRange(http, attachment.blobKey, { offset, byteCount, signal }),

@@ -117,8 +117,10 @@ export class TransferQueue extends EventEmitter {
   }
 
   #startJobs(jobs, busyLanes) {
-    const { clock, network } = this.#context;
-    const canStart = network.isConnected && !this.isPaused && !this.#isStopped;
+    const { clock, connection, network } = this.#context;
+    // Waiting texts need seven round trips after a drop, and each would queue behind a request.
+    const isLinkAvailable = network.isConnected && !connection.isConnecting;
+    const canStart = isLinkAvailable && !this.isPaused && !this.#isStopped;
     for (const [key, { type, lane, attachment }] of jobs) {
       if (!this.#transfers.has(key)) {
         this.#transfers.set(key, new Transfer(this.#context, type, () => this.emit('change')));

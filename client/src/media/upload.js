@@ -79,7 +79,7 @@ export async function uploadAttachment(context, attachment, { signal, sizer, onP
     const chunkIndex = Math.floor(offset / ENCRYPTED_CHUNK_BYTES);
     const start = offset % ENCRYPTED_CHUNK_BYTES;
     const chunk = await readEncryptedChunk(adapters, attachment, chunkIndex);
-    return chunk.subarray(start, start + sizer.maxBytes);
+    return chunk.subarray(start, start + sizer.getRequestBytes(chunk.length - start));
   }
 
   const sendBytes = (bytes, params) =>

@@ -57,12 +57,15 @@ export class Inbox {
   }
 
   async requestEnvelopes(peerIds) {
+    const { connection, database, directory, tasks } = this.#context;
     // A request that overtook a receipt would make the peer upload its envelope again.
     await this.#peerQueue.waitForTasks(peerIds);
-    const unblockedIds = await excludeBlockedPeers(this.#context.database, peerIds);
+    const unblockedIds = await excludeBlockedPeers(database, peerIds);
     for (const batch of splitIntoBatches(unblockedIds, MAX_ENTRIES_PER_EVENT)) {
-      this.#context.connection.sendEvent('msg:request', batch);
+      connection.sendEvent('msg:request', batch);
     }
+    // A new peer's initiation will need their key, so the lookup overlaps the request.
+    tasks.run(() => directory.fetchUnknownProfiles(unblockedIds));
   }
 
   async #answerEnvelope(peerId, envelope) {

@@ -2,8 +2,10 @@ import { randomBytes } from 'node:crypto';
 
 import { LARGE_FILE, setUpAttachmentPhones } from './attachment-phones';
 import { establishCall, getCall, getSnapshot } from './calls';
+import { exchangeText } from './two-phones';
 import { listStoredPhotos, sendPhotos } from '../../../dev/testing/photos';
 import { MINUTE_MS, SECOND_MS } from '../../src/constants/time';
+import { getContact } from '../../src/db/contacts';
 
 const fixture = setUpAttachmentPhones();
 
@@ -27,6 +29,28 @@ test('50 photos arrive intact and in order while both links keep dropping', asyn
       true,
     );
   }
+});
+
+test('an upload sends no request while the relay is connecting', async () => {
+  const { simulation, alice } = fixture;
+  const statuses = new Set();
+  alice.context.http.events.on('requestStart', () => statuses.add(alice.context.connection.status));
+  alice.setOnline(false);
+  await fixture.queueFile(LARGE_FILE);
+  alice.setOnline(true);
+  await simulation.advanceTime();
+  expect([...statuses]).toEqual(['connected']);
+});
+
+test("a new peer's key is fetched on their hint, before their initiation", async () => {
+  const { simulation, bob } = fixture;
+  const carol = await simulation.createPhone('Carol');
+  bob.setOnline(false);
+  await exchangeText(simulation, carol, bob, 'one');
+  carol.setOnline(false);
+  bob.setOnline(true);
+  await simulation.advanceTime();
+  expect(await getContact(bob.context.database, carol.userId)).not.toBeNull();
 });
 
 describe('an upload on a slow link', () => {
