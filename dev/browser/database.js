@@ -4,6 +4,8 @@ import { del, get, set } from 'idb-keyval';
 import loadSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
+import { overrides } from './overrides';
+
 const STORAGE_KEY = 'pipit.db';
 
 /** Resolves, with a function that releases it, once no other tab has the database open. */
@@ -34,9 +36,11 @@ export const database = {
         if (sql === 'COMMIT') await saveDatabase();
       },
       async runAsync(sql, parameters) {
+        if (overrides.isStorageFull) throw new Error('database or disk is full');
         return { changes: connection.run(sql, parameters).getRowsModified() };
       },
       async getAllAsync(sql, parameters) {
+        await overrides.beforeDatabaseRead?.();
         const [{ columns, values } = { values: [] }] = connection.exec(sql, parameters);
         return values.map((row) =>
           Object.fromEntries(row.map((value, index) => [columns[index], value])),

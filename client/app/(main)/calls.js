@@ -3,13 +3,12 @@ import Grip from 'lucide-react-native/icons/grip';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { QueryFallback } from '../../src/components/app/query-fallback';
 import { CallLogList } from '../../src/components/call/call-log-list';
-import { ErrorBanner } from '../../src/components/ui/banner';
 import { DataChip } from '../../src/components/ui/data-chip';
 import { FloatingButton } from '../../src/components/ui/floating-button';
 import { Header } from '../../src/components/ui/header';
 import { Screen } from '../../src/components/ui/screen';
-import { Spinner } from '../../src/components/ui/spinner';
 import { listCalls } from '../../src/db/calls';
 import { useCallSelector } from '../../src/hooks/use-call';
 import { useLiveQuery } from '../../src/hooks/use-live-query';
@@ -27,7 +26,7 @@ function sumBytesThisMonth(calls) {
 
 export default function CallsScreen() {
   const { t } = useTranslation();
-  const { data: loggedCalls, error } = useLiveQuery(listCalls, TABLES);
+  const { data: loggedCalls, error, retry } = useLiveQuery(listCalls, TABLES);
   const ongoingId = useCallSelector((calls) => (calls.isInProgress ? calls.current.id : null));
   const pastCalls = loggedCalls?.filter((call) => call.id !== ongoingId);
   const monthBytes = sumBytesThisMonth(pastCalls ?? []);
@@ -46,8 +45,11 @@ export default function CallsScreen() {
           </View>
         )}
       </Header>
-      <ErrorBanner error={error} className="m-4" />
-      {pastCalls ? <CallLogList calls={pastCalls} /> : !error && <Spinner className="flex-1" />}
+      {pastCalls ? (
+        <CallLogList calls={pastCalls} />
+      ) : (
+        <QueryFallback error={error} onRetry={retry} />
+      )}
       <FloatingButton
         isExtended
         icon={Grip}

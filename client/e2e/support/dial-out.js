@@ -38,6 +38,6 @@ export async function prepareCall(phone, price, dialString) {
   await typeNumber(phone, dialString);
 }
 
-export function setBillingOutcome({ page }, outcome) {
-  return page.evaluate((value) => (globalThis.previewOverrides.billingOutcome = value), outcome);
+export function setBillingOutcome(phone, billingOutcome) {
+  return phone.setOverrides({ billingOutcome });
 }

@@ -81,6 +81,13 @@ export class Phone {
     return this.getButton('Back').click();
   }
 
+  /** Changes the `values` of dev/browser/overrides.js until the page reloads. */
+  setOverrides(values) {
+    return this.page.evaluate((changes) => {
+      Object.assign(globalThis.previewOverrides, changes);
+    }, values);
+  }
+
   setOnline(isOnline) {
     return this.page.context().setOffline(!isOnline);
   }

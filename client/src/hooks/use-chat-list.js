@@ -32,7 +32,7 @@ export function useChatSearch(conversations, typedQuery) {
     async (db) => ({ query, matches: await searchMessages(db, query, limit) }),
     [query, limit],
   );
-  const { data, error } = useLiveQuery(runSearch, SEARCH_TABLES);
+  const { data, error, retry } = useLiveQuery(runSearch, SEARCH_TABLES);
   const results = useMemo(
     () =>
       data && {
@@ -46,5 +46,5 @@ export function useChatSearch(conversations, typedQuery) {
     if (data?.matches.length === limit) setRequest({ query, limit: limit + PAGE_SIZE });
   }
 
-  return { results, error, loadMoreMatches };
+  return { results, error, retry, loadMoreMatches };
 }

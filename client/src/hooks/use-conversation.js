@@ -14,8 +14,8 @@ const CONVERSATION_TABLES = ['conversations', 'contacts', ...GROUP_TABLES];
 const MESSAGE_TABLES = ['messages'];
 const NO_TABLES = [];
 
-/** Returns the conversation, undefined while it loads, or null if there is none. */
-export function useConversation(conversationId) {
+/** Returns the live query of the conversation, whose `data` is null if there is none. */
+export function useConversationQuery(conversationId) {
   const query = useCallback(
     async (db) => {
       const conversation = await getConversation(db, conversationId);
@@ -26,7 +26,12 @@ export function useConversation(conversationId) {
     },
     [conversationId],
   );
-  return useLiveQuery(query, CONVERSATION_TABLES).data;
+  return useLiveQuery(query, CONVERSATION_TABLES);
+}
+
+/** Returns the conversation, undefined while it loads, or null if there is none. */
+export function useConversation(conversationId) {
+  return useConversationQuery(conversationId).data;
 }
 
 /** Returns the message, undefined while it loads, or null if it is unknown or deleted. */

@@ -9,14 +9,14 @@ import { GROUP_TABLES, listGroupMemberContacts } from '../db/groups';
 const MEMBER_TABLES = [...GROUP_TABLES, 'contacts'];
 
 /**
- * Returns `{ members, error }`: the user, marked `isOwnUser`, then the admins, then the others,
- * each by name. `members` is undefined while it loads.
+ * Returns `{ members, error, retry }`: the user, marked `isOwnUser`, then the admins, then the
+ * others, each by name. `members` is undefined while it loads.
  */
 export function useGroupMembers(groupId) {
   const { identity } = useAccountContext();
   const { displayName, avatarRef } = useSelector((state) => state.profile);
   const query = useCallback((db) => listGroupMemberContacts(db, groupId), [groupId]);
-  const { data: contacts, error } = useLiveQuery(query, MEMBER_TABLES);
+  const { data: contacts, error, retry } = useLiveQuery(query, MEMBER_TABLES);
   const members = useMemo(() => {
     if (!contacts) return undefined;
     const { userId: ownId, phoneE164 } = identity;
@@ -27,5 +27,5 @@ export function useGroupMembers(groupId) {
     const selectRole = (role) => others.filter((member) => member.role === role);
     return [...ownMembers, ...selectRole('admin'), ...selectRole('member')];
   }, [contacts, identity, displayName, avatarRef]);
-  return { members, error };
+  return { members, error, retry };
 }

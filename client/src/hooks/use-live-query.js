@@ -4,12 +4,13 @@ import { useAccountContext } from './use-runtime';
 import { coalesceRuns } from '../utils/coalesce-runs';
 
 /**
- * Returns `{ data, error }` from `query(database)`, which runs again after each commit to one of
- * `tables`. Both parameters must be stable. `data` is undefined until the first result.
+ * Returns `{ data, error, retry }` from `query(database)`, which runs again after each commit to one
+ * of `tables`. Both parameters must be stable. `data` is undefined until the first result.
  */
 export function useLiveQuery(query, tables) {
   const { database } = useAccountContext();
   const [result, setResult] = useState({});
+  const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
     let isSubscribed = true;
@@ -32,7 +33,7 @@ export function useLiveQuery(query, tables) {
       isSubscribed = false;
       database.off('change', handleChange);
     };
-  }, [database, query, tables]);
+  }, [database, query, tables, attemptCount]);
 
-  return result;
+  return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
 }

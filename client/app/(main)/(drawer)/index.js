@@ -17,7 +17,7 @@ import { useConversations } from '../../../src/hooks/use-chat-list';
 export default function ChatsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: conversations, error } = useConversations();
+  const { data: conversations, error, retry } = useConversations();
   const [query, setQuery] = useState('');
   const isSearchShown = conversations?.length > 0 || query !== '';
   return (
@@ -37,7 +37,7 @@ export default function ChatsScreen() {
       <StatusBanners className="mx-4 mb-2" />
       <BudgetNotice className="mx-4 mb-2" />
       <NewPhoneNotice className="mx-4 mb-2" />
-      <ChatList conversations={conversations} error={error} query={query.trim()} />
+      <ChatList conversations={conversations} error={error} query={query.trim()} onRetry={retry} />
     </Screen>
   );
 }

@@ -8,11 +8,11 @@ import { useAsyncAction } from '../../hooks/use-async-action';
 import { useFormat } from '../../hooks/use-format';
 import { useAdapters } from '../../hooks/use-runtime';
 import { DOCUMENT_KINDS, PICTURE_KINDS, useSharedMedia } from '../../hooks/use-shared-media';
+import { QueryFallback } from '../app/query-fallback';
 import { ErrorBanner } from '../ui/banner';
 import { MenuRow } from '../ui/card';
 import { EmptyState } from '../ui/empty-state';
 import { SegmentedControl } from '../ui/segmented-control';
-import { Spinner } from '../ui/spinner';
 
 const CONTENT_STYLE = { paddingHorizontal: 14, paddingBottom: 16 };
 
@@ -46,9 +46,8 @@ const CATEGORIES = {
 function CategoryList({ conversationId, category }) {
   const { t } = useTranslation();
   const { kinds, columnCount, Item } = CATEGORIES[category];
-  const { data: messages, error } = useSharedMedia(conversationId, kinds);
-  if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!messages) return <Spinner className="flex-1" />;
+  const { data: messages, error, retry } = useSharedMedia(conversationId, kinds);
+  if (!messages) return <QueryFallback error={error} onRetry={retry} />;
   if (messages.length === 0) {
     return (
       <EmptyState

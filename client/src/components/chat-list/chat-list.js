@@ -9,13 +9,12 @@ import { ChatMenu } from './chat-menu';
 import { ChatRow } from './chat-row';
 import { SearchResults } from './search-results';
 import { TEXT_MESSAGE_BYTES } from '../../constants/data-costs';
-import { ErrorBanner } from '../ui/banner';
+import { QueryFallback } from '../app/query-fallback';
 import { Button } from '../ui/button';
 import { DataChip } from '../ui/data-chip';
 import { EmptyState } from '../ui/empty-state';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../ui/floating-button';
 import { Presence } from '../ui/presence';
-import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 
 const openNewChat = () => router.navigate('/new-chat');
@@ -60,10 +59,9 @@ function AllChats({ conversations, onOpenMenu }) {
 }
 
 /** Lists `conversations`, or the search results unless `query` is empty. */
-export function ChatList({ conversations, error, query }) {
+export function ChatList({ conversations, error, query, onRetry }) {
   const [menuConversationId, setMenuConversationId] = useState(null);
-  if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!conversations) return <Spinner className="flex-1" />;
+  if (!conversations) return <QueryFallback error={error} onRetry={onRetry} />;
   if (conversations.length === 0 && query === '') return <EmptyChatList />;
   const listProps = { conversations, onOpenMenu: setMenuConversationId };
   return (

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ChatRow } from './chat-row';
 import { MatchRow } from './match-row';
 import { useChatSearch } from '../../hooks/use-chat-list';
-import { ErrorBanner } from '../ui/banner';
+import { QueryFallback } from '../app/query-fallback';
 import { ListNote, SectionLabel } from '../ui/list-labels';
-import { Spinner } from '../ui/spinner';
 
 function buildRows({ conversations, matches }) {
   const sections = {
@@ -24,9 +23,8 @@ function buildRows({ conversations, matches }) {
 
 export function SearchResults({ conversations, query, onOpenMenu }) {
   const { t } = useTranslation();
-  const { results, error, loadMoreMatches } = useChatSearch(conversations, query);
-  if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!results) return <Spinner className="flex-1" />;
+  const { results, error, retry, loadMoreMatches } = useChatSearch(conversations, query);
+  if (!results) return <QueryFallback error={error} onRetry={retry} />;
   const rows = buildRows(results);
   if (rows.length === 0) return <ListNote text={t('common.noResults', { query: results.query })} />;
 

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { MessageScroller } from './message-scroller';
 import { useMessageHistory } from '../../hooks/use-message-history';
 import { useMessageNavigation } from '../../hooks/use-message-navigation';
+import { QueryFallback } from '../app/query-fallback';
 import { MessageActionProvider } from '../message-actions/action-provider';
-import { ErrorBanner } from '../ui/banner';
 import { EmptyState } from '../ui/empty-state';
-import { Spinner } from '../ui/spinner';
 
 /** Opens at `targetId` with a highlight, else at the first unread message, else at the latest. */
 export function MessageList({ conversation, unreadSummary, targetId = null, onEdit }) {
@@ -15,8 +14,7 @@ export function MessageList({ conversation, unreadSummary, targetId = null, onEd
   const navigation = useMessageNavigation(conversation.id, history, targetId);
   const { page, error } = history;
 
-  if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!page) return <Spinner className="flex-1" />;
+  if (!page) return <QueryFallback error={error} onRetry={() => history.loadAround(null)} />;
   if (page.messages.length === 0) {
     return (
       <EmptyState

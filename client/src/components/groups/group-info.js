@@ -10,18 +10,16 @@ import { MemberRow } from './member-row';
 import { MemberSheet } from './member-sheet';
 import { useGroupMembers } from '../../hooks/use-group-members';
 import { MAX_GROUP_MEMBERS } from '../../messaging/groups/constants';
-import { ErrorBanner } from '../ui/banner';
+import { QueryFallback } from '../app/query-fallback';
 import { SectionLabel } from '../ui/list-labels';
 import { Presence } from '../ui/presence';
-import { Spinner } from '../ui/spinner';
 
 /** The body of Group info for a current member. */
 export function GroupInfo({ conversation }) {
   const { t } = useTranslation();
-  const { members, error } = useGroupMembers(conversation.id);
+  const { members, error, retry } = useGroupMembers(conversation.id);
   const [menuUserId, setMenuUserId] = useState(null);
-  if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!members) return <Spinner className="flex-1" />;
+  if (!members) return <QueryFallback error={error} onRetry={retry} />;
   const menuMember = members.find(({ userId }) => userId === menuUserId);
   const memberCount = members.length;
   return (

@@ -10,6 +10,7 @@ import { GROUP_TABLES } from '../../db/groups';
 import { useForwarding } from '../../hooks/use-forwarding';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { formatPhoneNumber } from '../../utils/phone-number';
+import { QueryFallback } from '../app/query-fallback';
 import { ConversationAvatar } from '../chat/conversation-avatar';
 import { describeMessage } from '../chat/describe-message';
 import { QuoteCard } from '../chat/quote';
@@ -19,7 +20,6 @@ import { CheckMark } from '../ui/check-mark';
 import { DataChip } from '../ui/data-chip';
 import { ListNote } from '../ui/list-labels';
 import { SearchField } from '../ui/search-field';
-import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
@@ -53,10 +53,9 @@ function TargetRow({ conversation, isSelected, onToggle }) {
 export function ForwardPicker({ message, onForwarded }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const { data: targets, error } = useLiveQuery(listForwardTargets, TARGET_TABLES);
+  const { data: targets, error, retry } = useLiveQuery(listForwardTargets, TARGET_TABLES);
   const { selectedIds, byteCount, toggleTarget, submission } = useForwarding(message, onForwarded);
-  if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!targets) return <Spinner className="flex-1" />;
+  if (!targets) return <QueryFallback error={error} onRetry={retry} />;
   if (targets.length === 0) return <ListNote text={t('forward.empty')} />;
   const count = selectedIds.length;
   return (

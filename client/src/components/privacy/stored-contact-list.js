@@ -2,16 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 
 import { sortContactsByName } from '../../contacts/contact-search';
-import { ErrorBanner } from '../ui/banner';
-import { Spinner } from '../ui/spinner';
+import { QueryFallback } from '../app/query-fallback';
 import { Text } from '../ui/text';
 
 /** Lists the contacts of a live query's `result` by name, under a `description`. */
 export function StoredContactList({ result, description, emptyState, renderContact }) {
-  const { data, error } = result;
+  const { data, error, retry } = result;
   const contacts = useMemo(() => data && sortContactsByName(data), [data]);
-  if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!contacts) return <Spinner className="flex-1" />;
+  if (!contacts) return <QueryFallback error={error} onRetry={retry} />;
   if (contacts.length === 0) return emptyState;
   return (
     <FlashList

@@ -6,14 +6,13 @@ import { View } from 'react-native';
 import { getConversationName } from '../../contacts/names';
 import { useFormat } from '../../hooks/use-format';
 import { useStorageUsage } from '../../hooks/use-storage-usage';
+import { QueryFallback } from '../app/query-fallback';
 import { ConversationAvatar } from '../chat/conversation-avatar';
-import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { EmptyState } from '../ui/empty-state';
 import { IconButton } from '../ui/icon-button';
 import { SectionLabel } from '../ui/list-labels';
-import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 
 const TRANSLATION_OPTIONS = { keyPrefix: 'settings.storage' };
@@ -72,9 +71,8 @@ function StorageRow({ entry: { conversation, fileCount, sizeBytes }, onClear }) 
 /** The stored media in total and per chat. `onClear` receives a conversation, or null for all. */
 export function StorageList({ onClear }) {
   const { t } = useTranslation(undefined, TRANSLATION_OPTIONS);
-  const { data: usage, error } = useStorageUsage();
-  if (error) return <ErrorBanner error={error} className="m-4" />;
-  if (!usage) return <Spinner className="flex-1" />;
+  const { data: usage, error, retry } = useStorageUsage();
+  if (!usage) return <QueryFallback error={error} onRetry={retry} />;
   if (usage.entries.length === 0) {
     return (
       <EmptyState sticker="sleepy" title={t('emptyTitle')} description={t('emptyDescription')} />

@@ -2,6 +2,7 @@ import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { QueryFallback } from '../../../../src/components/app/query-fallback';
 import { StatusBanners } from '../../../../src/components/app/status-banners';
 import { Composer } from '../../../../src/components/chat/composer';
 import { ConversationHeader } from '../../../../src/components/chat/conversation-header';
@@ -14,10 +15,10 @@ import {
 import { MeteredWifiPrompt } from '../../../../src/components/media/metered-wifi-prompt';
 import { BlockedNotice } from '../../../../src/components/privacy/blocked-notice';
 import { StrangerNotice } from '../../../../src/components/privacy/stranger-notice';
-import { ErrorBanner } from '../../../../src/components/ui/banner';
+import { Header } from '../../../../src/components/ui/header';
 import { Screen } from '../../../../src/components/ui/screen';
 import {
-  useConversation,
+  useConversationQuery,
   useConversationVisibility,
   useMessage,
   useUnreadSummary,
@@ -45,14 +46,28 @@ function ConversationFooter({ conversation, editedMessageId, onCloseEditor }) {
 }
 
 function Conversation({ conversationId, messageId }) {
-  const conversation = useConversation(conversationId);
-  const { data: unreadSummary, error } = useUnreadSummary(conversationId);
+  const conversationQuery = useConversationQuery(conversationId);
+  const conversation = conversationQuery.data;
+  const { data: unreadSummary, error, retry } = useUnreadSummary(conversationId);
   const [editedMessageId, setEditedMessageId] = useState(null);
   // Becoming visible clears the unread flags, so it waits for their summary.
   useConversationVisibility(conversationId, unreadSummary !== undefined);
   useVoiceNoteInterruption();
+
+  function retryQueries() {
+    conversationQuery.retry();
+    retry();
+  }
+
   if (conversation === null) return <Redirect href="/" />;
-  if (conversation === undefined) return <Screen className="bg-background-chat" />;
+  if (conversation === undefined) {
+    return (
+      <Screen className="bg-background-chat">
+        <Header />
+        <QueryFallback error={conversationQuery.error} onRetry={retryQueries} />
+      </Screen>
+    );
+  }
   return (
     <Screen className="bg-surface">
       <ConversationHeader conversation={conversation} />
@@ -60,14 +75,15 @@ function Conversation({ conversationId, messageId }) {
         <StatusBanners className="mx-3 mt-2" />
         <StrangerNotice conversation={conversation} />
         <MeteredWifiPrompt />
-        <ErrorBanner error={error} className="m-4" />
-        {unreadSummary && (
+        {unreadSummary ? (
           <MessageList
             conversation={conversation}
             unreadSummary={unreadSummary}
             targetId={messageId}
             onEdit={setEditedMessageId}
           />
+        ) : (
+          <QueryFallback error={error} onRetry={retry} />
         )}
       </View>
       <ConversationFooter
