@@ -1,6 +1,8 @@
 import { getLocales } from 'expo-localization';
 import { AppRegistry, I18nManager, View } from 'react-native';
 
+import { mirrorScrollOffsets } from './horizontal-scrolling';
+
 const DIRECTION_STORAGE_KEY = 'layoutDirection';
 const ROOT_STYLE = { flex: 1 };
 
@@ -18,6 +20,7 @@ function DirectionRoot({ children }) {
 export function applyLayoutDirection() {
   const constants = { isRTL: layoutDirection === 'rtl' };
   Object.assign(I18nManager, constants, { getConstants: () => constants });
+  if (constants.isRTL) mirrorScrollOffsets();
   // Modals render outside the root view.
   document.documentElement.dir = layoutDirection;
   AppRegistry.setWrapperComponentProvider(() => DirectionRoot);

@@ -12,6 +12,12 @@ export function expectLayoutDirection({ page }, direction) {
   return expect(page.locator('html')).toHaveAttribute('dir', direction);
 }
 
+/** As selectLanguage, and waits for the restart at the Chats screen. */
+export async function switchToArabic(phone) {
+  await selectLanguage(phone, 'العربية');
+  await expectLayoutDirection(phone, 'rtl');
+}
+
 /** Waits until `leftLocator` is drawn to the left of `rightLocator`. */
 export function expectLeftOf(leftLocator, rightLocator) {
   const readX = async (locator) => (await locator.boundingBox()).x;

@@ -9,13 +9,21 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
+const CELL_WIDTH = 68;
+const LIST_PADDING = 6;
+
+function getItemLayout(data, index) {
+  return { length: CELL_WIDTH, offset: LIST_PADDING + CELL_WIDTH * index, index };
+}
+
 function SelectedMember({ contact, onDeselect }) {
   const { t } = useTranslation();
   const name = getContactName(contact);
   return (
     <Touchable
       aria-label={t('groups.picker.deselect', { name })}
-      className="w-[68px] items-center gap-1 pt-1"
+      className="items-center gap-1 pt-1"
+      style={{ width: CELL_WIDTH }}
       onPress={() => onDeselect(contact.userId)}
     >
       <Avatar id={contact.userId} name={name} avatarRef={contact.avatarRef} size={48} />
@@ -39,6 +47,7 @@ export function SelectedMembers({ contacts, onDeselect }) {
         horizontal
         data={contacts}
         keyExtractor={(contact) => contact.userId}
+        getItemLayout={getItemLayout}
         renderItem={({ item }) => <SelectedMember contact={item} onDeselect={onDeselect} />}
         onContentSizeChange={() => listRef.current?.scrollToEnd()}
         showsHorizontalScrollIndicator={false}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { useAsyncAction } from '../../hooks/use-async-action';
 import { usePictureUri } from '../../hooks/use-attachment';
 import { useAdapters } from '../../hooks/use-runtime';
 import { PICTURE_KINDS, useSharedMedia } from '../../hooks/use-shared-media';
+import { QueryFallback } from '../app/query-fallback';
 import { isOutgoing } from '../chat/bubble';
 import { ErrorBanner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -20,7 +21,6 @@ import { DataChip } from '../ui/data-chip';
 import { EmptyState } from '../ui/empty-state';
 import { Header } from '../ui/header';
 import { PermissionDenied } from '../ui/permission-denied';
-import { Spinner } from '../ui/spinner';
 import { Text } from '../ui/text';
 
 function Thumbnail({ message }) {
@@ -50,7 +50,6 @@ function MessageDetails({ message }) {
 function Gallery({ messages, selectedIndex, onSelect }) {
   const { t } = useTranslation();
   const { fileExport } = useAdapters();
-  const pagerRef = useRef(null);
   const [savedIds, setSavedIds] = useState([]);
   const [isSavingDenied, setIsSavingDenied] = useState(false);
   const message = messages[selectedIndex];
@@ -81,12 +80,7 @@ function Gallery({ messages, selectedIndex, onSelect }) {
   return (
     <>
       <ViewerHeader message={message} position={selectedIndex + 1} total={messages.length} />
-      <ViewerPager
-        ref={pagerRef}
-        messages={messages}
-        selectedIndex={selectedIndex}
-        onSelect={onSelect}
-      />
+      <ViewerPager messages={messages} selectedIndex={selectedIndex} onSelect={onSelect} />
       <View className="gap-4 p-4">
         <ErrorBanner error={saving.error} />
         <MessageDetails message={message} />
@@ -96,7 +90,7 @@ function Gallery({ messages, selectedIndex, onSelect }) {
             selectedIndex={selectedIndex}
             getKey={({ id }) => id}
             renderThumbnail={(item) => <Thumbnail message={item} />}
-            onSelect={(index) => pagerRef.current.showPage(index)}
+            onSelect={onSelect}
           />
           <Button
             icon={isSaved ? Check : Download}
@@ -115,23 +109,24 @@ function Gallery({ messages, selectedIndex, onSelect }) {
 export function MediaViewer({ conversationId, initialMessageId }) {
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState(initialMessageId);
-  const { data: messages, error } = useSharedMedia(conversationId, PICTURE_KINDS);
+  const { data: messages, error, retry } = useSharedMedia(conversationId, PICTURE_KINDS);
   const selectedIndex = messages?.findIndex(({ id }) => id === selectedId);
   if (selectedIndex >= 0) {
-    return <Gallery messages={messages} selectedIndex={selectedIndex} onSelect={setSelectedId} />;
+    const selectIndex = (index) => setSelectedId(messages[index]?.id);
+    return <Gallery messages={messages} selectedIndex={selectedIndex} onSelect={selectIndex} />;
   }
   return (
     <>
       <Header />
-      <ErrorBanner error={error} className="m-4" />
-      {messages && (
+      {messages ? (
         <EmptyState
           sticker="sad"
           title={t('media.unavailable')}
           description={t('media.viewer.removed')}
         />
+      ) : (
+        <QueryFallback error={error} onRetry={retry} />
       )}
-      {!messages && !error && <Spinner className="flex-1" />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -12,10 +12,14 @@ const getItemLayout = (data, index) => ({ length: CELL_SIZE, offset: CELL_SIZE *
 export function ThumbnailStrip({ items, selectedIndex, getKey, renderThumbnail, onSelect }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
+  const [listWidth, setListWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
 
   useEffect(() => {
-    listRef.current.scrollToIndex({ index: Math.max(0, selectedIndex - 2) });
-  }, [selectedIndex]);
+    // A right-to-left FlatList computes its offset from both widths.
+    if (listWidth === 0 || contentWidth === 0) return;
+    listRef.current.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+  }, [selectedIndex, listWidth, contentWidth]);
 
   function renderItem({ item, index }) {
     const isSelected = index === selectedIndex;
@@ -46,6 +50,8 @@ export function ThumbnailStrip({ items, selectedIndex, getKey, renderThumbnail, 
         keyExtractor={getKey}
         getItemLayout={getItemLayout}
         renderItem={renderItem}
+        onLayout={(event) => setListWidth(event.nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -10,12 +11,17 @@ import { scheduleOnRN } from 'react-native-worklets';
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 6;
 const MAX_TAP_DISTANCE = 16;
+const ZOOM_TIMING = { duration: 200 };
 
 /** Zooms by pinch or double tap. It pans only while `isZoomed`, so that a swipe turns the page. */
 export function ZoomView({ width, height, isZoomed, onZoomChange, children }) {
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+
+  useEffect(() => {
+    if (!isZoomed) scale.set(withTiming(1, ZOOM_TIMING));
+  }, [isZoomed, scale]);
 
   function clampOffset(offset, length, currentScale) {
     'worklet';
@@ -43,7 +49,7 @@ export function ZoomView({ width, height, isZoomed, onZoomChange, children }) {
         offsetX.set((width / 2 - x) * (DOUBLE_TAP_SCALE - 1));
         offsetY.set((height / 2 - y) * (DOUBLE_TAP_SCALE - 1));
       }
-      scale.set(withTiming(shouldZoom ? DOUBLE_TAP_SCALE : 1, { duration: 200 }));
+      scale.set(withTiming(shouldZoom ? DOUBLE_TAP_SCALE : 1, ZOOM_TIMING));
       scheduleOnRN(onZoomChange, shouldZoom);
     });
 
@@ -56,7 +62,7 @@ export function ZoomView({ width, height, isZoomed, onZoomChange, children }) {
   }));
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)} touchAction="pan-x">
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <Animated.View style={{ width, height, overflow: 'hidden' }}>
         <Animated.View style={[{ width, height }, zoomStyle]}>{children}</Animated.View>
       </Animated.View>
