@@ -1,6 +1,8 @@
 // Drives and inspects the calls of a Phone.
 import { expect } from '@playwright/test';
 
+import { STATE_TIMEOUT_MS } from '../../src/calls/call-states';
+
 export const CALL_PERMISSIONS = ['microphone', 'camera'];
 
 /** A starved machine encodes less audio than real time, and so under-counts bytes. */
@@ -46,6 +48,26 @@ export async function connectCall(caller, callee, buttonName = 'Voice call') {
   await caller.getButton(buttonName).click();
   await callee.getButton('Accept').click();
   await waitForActiveCall(caller, callee);
+}
+
+function blockDirectRoutes({ page }) {
+  return page.evaluate(() => {
+    globalThis.RTCPeerConnection = class extends RTCPeerConnection {
+      constructor(configuration) {
+        super({ ...configuration, iceTransportPolicy: 'relay' });
+      }
+    };
+  });
+}
+
+/** Places a call that only a TURN server could connect, and skips to the caller's timeout. */
+export async function placeCallWithoutRoute(caller, callee) {
+  await Promise.all([caller, callee].map(blockDirectRoutes));
+  await caller.page.clock.install();
+  await caller.getButton('Voice call').click();
+  await callee.getButton('Accept').click();
+  await caller.getText('Connecting…').waitFor();
+  await caller.page.clock.fastForward(STATE_TIMEOUT_MS);
 }
 
 export async function endCall(phone) {
