@@ -7,6 +7,11 @@ import './mocks/background';
 import './mocks/flash-list';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+// expo-router's testing library installs this mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
