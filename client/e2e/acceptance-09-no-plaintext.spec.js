@@ -9,10 +9,8 @@ import { exportFile, sendDocumentFile } from './support/media';
 
 const SECRET_TEXT = 'The spare key is under the blue flowerpot';
 
-test('no message text appears in traffic, the database or the logs', async ({
-  installPhone,
-  server,
-}) => {
+/** Opens Amara's chat with Ben. `traffic` is recorded from before they sign up. */
+async function startRecordedChat(installPhone) {
   const [amara, ben] = await Promise.all([
     installPhone('Amara Sample'),
     installPhone('Ben Example'),
@@ -20,6 +18,14 @@ test('no message text appears in traffic, the database or the logs', async ({
   const traffic = recordTraffic([amara.page, ben.page]);
   await Promise.all([amara.signUp(), ben.signUp()]);
   await amara.startChat(ben);
+  return { amara, ben, traffic };
+}
+
+test('no message text appears in traffic, the database or the logs', async ({
+  installPhone,
+  server,
+}) => {
+  const { amara, ben, traffic } = await startRecordedChat(installPhone);
   await ben.setOnline(false);
   await amara.sendText(SECRET_TEXT);
   await expect(amara.getStatus(SECRET_TEXT, 'Sent')).toBeVisible();
@@ -47,13 +53,7 @@ test('no file content or name appears in traffic, the stored blob or the databas
 }) => {
   const fileName = 'Where the spare key is.txt';
   const content = Buffer.from(SECRET_TEXT.repeat(100));
-  const [amara, ben] = await Promise.all([
-    installPhone('Amara Sample'),
-    installPhone('Ben Example'),
-  ]);
-  const traffic = recordTraffic([amara.page, ben.page]);
-  await Promise.all([amara.signUp(), ben.signUp()]);
-  await amara.startChat(ben);
+  const { amara, ben, traffic } = await startRecordedChat(installPhone);
   await sendDocumentFile(amara, fileName, content);
   await ben.openChat(fileName);
   const blobs = readStoredBlobs(server);

@@ -2,6 +2,7 @@ import { createGroupRoutes } from './group-routes';
 import { MemoryBlobs } from './memory-blobs';
 import { MemoryRelay } from './memory-relay';
 import { ApiError, createHttpClient } from '../../client/src/api/http-client';
+import { sleep } from '../../client/src/utils/clock';
 
 /** The server's accounts and relay in memory, for tests on a virtual clock. */
 export class MemoryServer {
@@ -40,7 +41,7 @@ export class MemoryServer {
   /** Returns the app's HTTP client, with requests that take one round trip of `link`. */
   createHttpClient({ getToken, link, network }) {
     const adapter = async (config) => {
-      await new Promise((resolve) => this.#clock.setTimeout(resolve, link.roundTripMs));
+      await sleep(this.#clock, link.roundTripMs);
       if (!network.value.isConnected) throw new ApiError({ code: 'network' });
       return { status: 200, headers: {}, config, data: this.#handleRequest(config, getToken()) };
     };

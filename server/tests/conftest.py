@@ -5,6 +5,7 @@ import pytest
 from sqlmodel import SQLModel
 
 from dev.database import create_temporary_database
+from dev.dial_out import FakeCarrierGateway, FakeStoreGateway
 from dev.fakes import FakePushGateway, FakeSmsGateway
 from pipit.app import create_app
 from pipit.gateways import Gateways
@@ -34,7 +35,12 @@ def settings(database_url, setting_overrides):
 
 @pytest.fixture
 def gateways():
-    return Gateways(sms=FakeSmsGateway(), push=FakePushGateway())
+    return Gateways(
+        sms=FakeSmsGateway(),
+        push=FakePushGateway(),
+        carrier=FakeCarrierGateway(),
+        stores={"fake": FakeStoreGateway()},
+    )
 
 
 @pytest.fixture

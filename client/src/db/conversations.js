@@ -1,14 +1,17 @@
 // A direct conversation's id is the peer's user id.
 
+/** SQL for the contact fields that name the sender of the message `m`. */
+export const MESSAGE_SENDER_JSON = `json((
+  SELECT json_object('phoneE164', phoneE164, 'displayName', displayName,
+    'addressBookName', addressBookName)
+  FROM contacts WHERE userId = m.senderId))`;
+
 /** SQL for the fields of the message `m` that its preview needs. */
 export const MESSAGE_PREVIEW_JSON = `json_object(
   'id', m.id, 'senderId', m.senderId, 'kind', m.kind, 'body', substr(m.body, 1, 200),
   'details', json(m.details), 'sentAt', m.sentAt, 'status', m.status,
   'downloadState', (SELECT downloadState FROM attachments WHERE messageId = m.id),
-  'sender', json((
-    SELECT json_object('phoneE164', phoneE164, 'displayName', displayName,
-      'addressBookName', addressBookName)
-    FROM contacts WHERE userId = m.senderId)))`;
+  'sender', ${MESSAGE_SENDER_JSON})`;
 
 export function insertConversation(db, { id, type, title = null }) {
   return db.run('INSERT OR IGNORE INTO conversations (id, type, title) VALUES (?, ?, ?)', [

@@ -1,3 +1,5 @@
+import { MESSAGE_SENDER_JSON } from './conversations';
+
 /**
  * Returns each conversation that has unread messages, with their `unreadCount`, their
  * `unnotifiedCount`, and the one that arrived last as `lastMessage` and `lastRowId`.
@@ -9,10 +11,7 @@ export async function listUnreadConversations(db) {
         WHERE conversationId = c.id AND isUnread = 1 AND isNotified = 0) AS unnotifiedCount,
        json_object('senderId', m.senderId, 'kind', m.kind, 'body', substr(m.body, 1, 500),
          'details', json(m.details),
-         'sender', json((
-           SELECT json_object('phoneE164', phoneE164, 'displayName', displayName,
-             'addressBookName', addressBookName)
-           FROM contacts WHERE userId = m.senderId))) AS lastMessage
+         'sender', ${MESSAGE_SENDER_JSON}) AS lastMessage
      FROM conversations c
      CROSS JOIN messages m ON m.rowid = (
        SELECT MAX(rowid) FROM messages INDEXED BY unreadMessagesByArrival

@@ -1,20 +1,11 @@
 import pytest
 
-from dev.dial_out import FakeCarrierGateway, FakeStoreGateway, load_sample_rates
-from dev.fakes import FakeSmsGateway
-from pipit.gateways import Gateways
+from dev.dial_out import load_sample_rates
 from tests.dial_out.caller import Caller
 
 
 class ManualClock:
     seconds = 0.0
-
-
-@pytest.fixture
-def gateways():
-    return Gateways(
-        sms=FakeSmsGateway(), carrier=FakeCarrierGateway(), stores={"fake": FakeStoreGateway()}
-    )
 
 
 @pytest.fixture

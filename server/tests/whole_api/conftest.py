@@ -2,18 +2,9 @@
 
 import pytest
 
-from dev.dial_out import FakeCarrierGateway, FakeStoreGateway, load_sample_rates
-from dev.fakes import FakeSmsGateway
-from pipit.gateways import Gateways
+from dev.dial_out import load_sample_rates
 from tests.dial_out.caller import Caller
 from tests.whole_api.resources import AVATAR, BLOB_CONTENT, BLOB_PATH, GROUP_PATH, STATE_HASH
-
-
-@pytest.fixture
-def gateways():
-    return Gateways(
-        sms=FakeSmsGateway(), carrier=FakeCarrierGateway(), stores={"fake": FakeStoreGateway()}
-    )
 
 
 @pytest.fixture
