@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MessageScroller } from './message-scroller';
 import { useMessageHistory } from '../../hooks/use-message-history';
 import { useMessageNavigation } from '../../hooks/use-message-navigation';
+import { useNewMessageIds } from '../../hooks/use-new-messages';
 import { QueryFallback } from '../app/query-fallback';
 import { MessageActionProvider } from '../message-actions/action-provider';
 import { EmptyState } from '../ui/empty-state';
@@ -12,6 +13,7 @@ export function MessageList({ conversation, unreadSummary, targetId = null, onEd
   const { t } = useTranslation();
   const history = useMessageHistory(conversation.id, targetId ?? unreadSummary.firstUnreadId);
   const navigation = useMessageNavigation(conversation.id, history, targetId);
+  const newMessageIds = useNewMessageIds(conversation.id);
   const { page, error } = history;
 
   if (!page) return <QueryFallback error={error} onRetry={() => history.loadAround(null)} />;
@@ -36,6 +38,7 @@ export function MessageList({ conversation, unreadSummary, targetId = null, onEd
         unreadSummary={unreadSummary}
         history={history}
         navigation={navigation}
+        newMessageIds={newMessageIds}
       />
     </MessageActionProvider>
   );

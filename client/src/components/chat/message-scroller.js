@@ -7,19 +7,24 @@ import { MessageRow } from './message-row';
 import { buildMessageRows } from './message-rows';
 import { ScrollToLatestButton } from './scroll-to-latest-button';
 import { END_THRESHOLD, useListEnd } from '../../hooks/use-list-end';
-import { useNewMessageIds, useUnseenCount } from '../../hooks/use-new-messages';
+import { useUnseenCount } from '../../hooks/use-new-messages';
 import { useAccountContext } from '../../hooks/use-runtime';
 
 const ANCHORING = { startRenderingFromBottom: true };
 const AUTOSCROLL_ANCHORING = { ...ANCHORING, autoscrollToBottomThreshold: END_THRESHOLD };
 
 /** Renders the loaded page of `history`. `navigation` is its result of useMessageNavigation. */
-export function MessageScroller({ conversation, unreadSummary, history, navigation }) {
+export function MessageScroller({
+  conversation,
+  unreadSummary,
+  history,
+  navigation,
+  newMessageIds,
+}) {
   const { clock } = useAccountContext();
   const { key, anchorId, messages, hasNewerMessages } = history.page;
   const { listRef, highlightedId, scrollToLatest } = navigation;
   const { unseenCount, markSeen } = useUnseenCount(conversation.id, unreadSummary.readPosition);
-  const newMessageIds = useNewMessageIds(conversation.id);
   const listEnd = useListEnd(listRef, history.page);
   const rows = useMemo(
     () => buildMessageRows(messages, clock.now(), unreadSummary),
