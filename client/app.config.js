@@ -93,6 +93,7 @@ module.exports = {
     ],
     require.resolve('./plugins/with-crashlytics'),
     require.resolve('./plugins/with-ios-backup-exclusion'),
+    require.resolve('./plugins/with-websocket-timeouts'),
     require.resolve('./plugins/without-dev-client'),
   ],
 };

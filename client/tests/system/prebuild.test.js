@@ -126,6 +126,13 @@ describe('Android', () => {
     });
   });
 
+  test('the WebSocket write timeout is removed before React Native starts', () => {
+    const sourcePath = 'android/app/src/main/java/app/pipit/messenger/MainApplication.kt';
+    expect(readProjectFile(sourcePath)).toMatch(
+      /super\.onCreate\(\).*setCustomClientBuilder.*writeTimeout\(0,.*loadReactNative\(/s,
+    );
+  });
+
   test('right-to-left layout is allowed', () => {
     expect(application.$['android:supportsRtl']).toBe('true');
   });
