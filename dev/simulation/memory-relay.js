@@ -25,6 +25,9 @@ export class MemoryRelay {
     this.#sockets.set(userId, socket);
     const peerIds = [...this.#getHints(userId)];
     if (peerIds.length > 0) this.emitToUser(userId, 'msg:pending', peerIds);
+    for (const [pair, timers] of this.#replyTimers) {
+      while (pair.endsWith(userId) && timers.length > 0) timers[0].handleTimeout();
+    }
   }
 
   unregisterSocket(userId, socket) {
@@ -60,9 +63,7 @@ export class MemoryRelay {
         return [];
       default: {
         const [peerId, envelope] = args;
-        if (event === 'msg:deliver') {
-          this.#clock.clearTimeout(this.#getTimers(peerId, userId).shift());
-        }
+        if (event === 'msg:deliver') this.#removeOldestTimer(peerId, userId);
         this.emitToUser(peerId, event, userId, envelope);
         return [];
       }
@@ -72,12 +73,12 @@ export class MemoryRelay {
   #forwardEnvelopes(event, senderId, entries) {
     for (const [recipientId, envelope, shouldPush] of entries) {
       if (this.emitToUser(recipientId, event, senderId, envelope)) {
-        const timers = this.#getTimers(senderId, recipientId);
         const handleTimeout = () => {
-          timers.shift();
+          this.#removeOldestTimer(senderId, recipientId);
           this.#storeHint(senderId, recipientId, shouldPush);
         };
-        timers.push(this.#clock.setTimeout(handleTimeout, REPLY_TIMEOUT_MS));
+        const handle = this.#clock.setTimeout(handleTimeout, REPLY_TIMEOUT_MS);
+        this.#getTimers(senderId, recipientId).push({ handle, handleTimeout });
       } else {
         this.#storeHint(senderId, recipientId, shouldPush);
       }
@@ -108,6 +109,10 @@ export class MemoryRelay {
   #getHints(userId) {
     if (!this.#hints.has(userId)) this.#hints.set(userId, new Set());
     return this.#hints.get(userId);
+  }
+
+  #removeOldestTimer(senderId, recipientId) {
+    this.#clock.clearTimeout(this.#getTimers(senderId, recipientId).shift()?.handle);
   }
 
   #getTimers(senderId, recipientId) {

@@ -69,6 +69,14 @@ async def test_unanswered_envelope_becomes_a_hint(
     assert await bob_socket.receive_event() == ["msg:pending", [alice.id]]
 
 
+async def test_reconnect_announces_an_unanswered_envelope_at_once(
+    alice, bob, alice_socket, bob_socket, open_socket
+):
+    await alice_socket.emit("msg:send", [[bob.id, b"x", False]])
+    new_socket = await open_socket(bob)
+    assert await new_socket.receive_event() == ["msg:pending", [alice.id]]
+
+
 async def test_one_reply_does_not_answer_two_envelopes(
     alice, bob, alice_socket, bob_socket, expire_reply_timers
 ):

@@ -50,10 +50,15 @@ def redis_server(tmp_path_factory):
 
 
 @pytest.fixture
-def setting_overrides(redis_server):
+def reply_timeout_seconds():
+    return REPLY_TIMEOUT_SECONDS
+
+
+@pytest.fixture
+def setting_overrides(redis_server, reply_timeout_seconds):
     return {
         "redis_url": redis_server.url,
-        "relay_reply_timeout_seconds": REPLY_TIMEOUT_SECONDS,
+        "relay_reply_timeout_seconds": reply_timeout_seconds,
         "code_requests_per_number_per_day": 2,
     }
 
@@ -79,6 +84,17 @@ async def test_envelopes_cross_processes_in_order(alice, bob, alice_socket, bob_
         await alice_socket.send_event("msg:send", [[bob.id, envelope, False]])
     events = [await bob_socket.receive_event() for _ in envelopes]
     assert events == [["msg:send", alice.id, envelope] for envelope in envelopes]
+
+
+@pytest.mark.parametrize("reply_timeout_seconds", [3600])
+async def test_reconnect_expires_the_timer_in_the_senders_process(
+    alice, bob, alice_socket, bob_socket, second_port
+):
+    new_socket = await RelaySocket.open(second_port)
+    async with new_socket.websocket:
+        await alice_socket.emit("msg:send", [[bob.id, b"x", False]])
+        await new_socket.authenticate(bob.token)
+        assert await new_socket.receive_event() == ["msg:pending", [alice.id]]
 
 
 async def test_reply_stops_the_timer_in_the_senders_process(

@@ -27,6 +27,17 @@ describe('an idle socket that has died is replaced within one ack timeout', () =
     expect(await bob.listReceivedTexts(alice.userId)).toEqual(['one', 'two']);
   });
 
+  test('after a return to the foreground, which fetches a text that the socket lost', async () => {
+    const { simulation, alice, bob } = fixture;
+    bob.adapters.appState.setValue(false);
+    await simulation.advanceTime();
+    bob.loseSignal();
+    await alice.sendText(bob.userId, 'one');
+    bob.adapters.appState.setValue(true);
+    await simulation.advanceTime(RECOVERY_MS);
+    expect(await bob.listReceivedTexts(alice.userId)).toEqual(['one']);
+  });
+
   test('after a file whose request gets no response', async () => {
     const { simulation, alice } = fixture;
     const waitForAbort = (url, body, { signal }) =>

@@ -37,6 +37,7 @@ class DeliveryService:
             self._forward_request, settings.relay_request_interval_seconds
         )
         router.observe_event("msg:deliver", self._record_reply)
+        router.observe_connects(self._reply_timers.expire_recipient_timers)
 
     async def forward_messages(self, sender_id: str, entries: list[SendEntry]) -> list[str]:
         return await self._forward_envelopes("msg:send", sender_id, entries)

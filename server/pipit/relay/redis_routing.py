@@ -11,7 +11,7 @@ from redis.asyncio import Redis, RedisError
 from starlette import status
 
 from pipit.relay.routing import REPLACED_REASON, Connection, SocketRouter
-from pipit.relay.subscriber import RedisSubscriber
+from pipit.relay.subscriber import PERMANENT_CHANNEL, RedisSubscriber
 
 logger = logging.getLogger(__name__)
 
@@ -36,6 +36,9 @@ class RedisSocketRouter(SocketRouter):
         finally:
             task.cancel()
             await asyncio.wait([task])
+
+    async def announce_connect(self, user_id: str) -> None:
+        await self._redis.publish(PERMANENT_CHANNEL, user_id)
 
     async def register_connection(self, connection: Connection) -> None:
         await super().register_connection(connection)
@@ -64,6 +67,9 @@ class RedisSocketRouter(SocketRouter):
         return await self._redis.publish(USER_CHANNEL_PREFIX + user_id, msgpack.packb(command)) > 0
 
     async def _handle_command(self, channel: str, data: bytes) -> None:
+        if channel == PERMANENT_CHANNEL:
+            await super().announce_connect(data.decode())
+            return
         connection = self._connections.get(channel.removeprefix(USER_CHANNEL_PREFIX))
         if connection is None:
             return

@@ -45,6 +45,12 @@ class ReplyTimers:
             if timer.unanswered_count == 0:
                 self._timers.pop(pair).handle.cancel()
 
+    def expire_recipient_timers(self, recipient_id: str) -> None:
+        """Stop waiting for `recipient_id`, whose new socket cannot answer earlier envelopes."""
+        for pair in [pair for pair in self._timers if pair[1] == recipient_id]:
+            self._timers[pair].handle.cancel()
+            self._expire_timer(pair)
+
     def cancel_timers(self) -> None:
         for timer in self._timers.values():
             timer.handle.cancel()

@@ -34,6 +34,7 @@ class SocketRouter:
         self._reply_batcher = ReplyBatcher(socket_server)
         self._connections: dict[str, Connection] = {}
         self._observers: dict[str, Callable[..., None]] = {}
+        self._connect_observers: list[Callable[[str], None]] = []
 
     @property
     def is_ready(self) -> bool:
@@ -46,6 +47,14 @@ class SocketRouter:
     def observe_event(self, event: str, observer: Callable[..., None]) -> None:
         """Call `observer(user_id, *arguments)` when a socket of this process is sent `event`."""
         self._observers[event] = observer
+
+    def observe_connects(self, observer: Callable[[str], None]) -> None:
+        """Call `observer(user_id)` when any process announces a new socket."""
+        self._connect_observers.append(observer)
+
+    async def announce_connect(self, user_id: str) -> None:
+        for observer in self._connect_observers:
+            observer(user_id)
 
     async def register_connection(self, connection: Connection) -> None:
         previous = self._connections.get(connection.user_id)

@@ -154,6 +154,7 @@ class RelayServer:
             peer_ids = await hints.list_hinted_peer_ids(session, user_id)
         if peer_ids:
             await self.router.emit_to_user(user_id, "msg:pending", peer_ids)
+        await self.router.announce_connect(user_id)
         environ["asgi.scope"][AUTHENTICATED_SCOPE_KEY] = True
 
     async def _handle_disconnect(self, socket_id: str, reason: str | None = None) -> None:
