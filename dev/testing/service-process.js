@@ -3,6 +3,9 @@ import { once } from 'node:events';
 
 import { waitUntil } from './wait-until';
 
+// The server imports its packages and migrates a database, which is slow on a loaded machine.
+const START_TIMEOUT_MS = 120_000;
+
 /** A child process that can be stopped and started again. `options` go to `spawn`. */
 export class ServiceProcess {
   /** Everything that the process has printed since its last start. */
@@ -29,10 +32,13 @@ export class ServiceProcess {
     for (const stream of [this.#child.stdout, this.#child.stderr]) {
       stream.on('data', (chunk) => (this.output += chunk));
     }
-    return waitUntil(() => {
-      if (this.#child.exitCode !== null) throw new Error(`${executable} exited:\n${this.output}`);
-      return isReady(this.output);
-    });
+    return waitUntil(
+      () => {
+        if (this.#child.exitCode !== null) throw new Error(`${executable} exited:\n${this.output}`);
+        return isReady(this.output);
+      },
+      { timeoutMs: START_TIMEOUT_MS },
+    );
   }
 
   async stop(signal = 'SIGTERM') {
