@@ -12,7 +12,7 @@ class RecordingSocketServer:
     async def emit(self, event, arguments, to):
         self.frames.put_nowait((event, *arguments))
 
-    def take_frames(self):
+    def drain_frames(self):
         return [self.frames.get_nowait() for _ in range(self.frames.qsize())]
 
 
@@ -33,21 +33,21 @@ async def emit_replies(batcher, peer_ids, envelope=b"r"):
 
 async def test_replies_from_three_peers_are_not_delayed(batcher, socket_server):
     await emit_replies(batcher, "abcabc")
-    assert socket_server.take_frames() == [("msg:deliver", peer_id, b"r") for peer_id in "abcabc"]
+    assert socket_server.drain_frames() == [("msg:deliver", peer_id, b"r") for peer_id in "abcabc"]
 
 
 async def test_replies_from_further_peers_share_a_frame(batcher, socket_server):
     await emit_replies(batcher, "abcde")
-    assert len(socket_server.take_frames()) == 3
+    assert len(socket_server.drain_frames()) == 3
     assert await socket_server.frames.get() == ("msg:deliver", "d", b"r", "e", b"r")
 
 
 async def test_another_event_does_not_overtake_a_reply(batcher, socket_server):
     await emit_replies(batcher, "abcd")
     await batcher.emit_event("socket", "msg:request", ("d",))
-    assert socket_server.take_frames()[3:] == [("msg:deliver", "d", b"r"), ("msg:request", "d")]
+    assert socket_server.drain_frames()[3:] == [("msg:deliver", "d", b"r"), ("msg:request", "d")]
 
 
 async def test_a_full_batch_is_emitted_at_once(batcher, socket_server):
     await emit_replies(batcher, "abcd", bytes(MAX_BATCH_ENVELOPE_BYTES))
-    assert len(socket_server.take_frames()) == 4
+    assert len(socket_server.drain_frames()) == 4

@@ -75,18 +75,26 @@ describe('a file that waits for a tap', () => {
     [blob] = fixture.getBlobs().entries.values();
   });
 
-  test('resumes after a restart, and its partial download does not count as fetched', async () => {
-    await fixture.tapDownload();
-    await fixture.advanceUntilHalfway('downloadedBytes');
-    await fixture.bob.close();
-    await fixture.simulation.advanceTime();
-    expect(blob.recipientIds.size).toBe(1);
-    await fixture.bob.open();
-    await expectDownloadState('done');
-    const repeatedBytes =
-      fixture.getBlobs().downloadedBytes - getBlobSize({ sizeBytes: LARGE_FILE.length });
-    expect(repeatedBytes).toBeLessThanOrEqual(ENCRYPTED_CHUNK_BYTES);
-    expect(await fixture.hasReceivedFile(LARGE_FILE)).toBe(true);
+  describe('when the app closes halfway', () => {
+    beforeEach(async () => {
+      await fixture.tapDownload();
+      await fixture.advanceUntilHalfway('downloadedBytes');
+      await fixture.bob.close();
+      await fixture.simulation.advanceTime();
+      await fixture.bob.open();
+    });
+
+    test('does not count as fetched', () => {
+      expect(blob.recipientIds.size).toBe(1);
+    });
+
+    test('resumes', async () => {
+      await expectDownloadState('done');
+      const repeatedBytes =
+        fixture.getBlobs().downloadedBytes - getBlobSize({ sizeBytes: LARGE_FILE.length });
+      expect(repeatedBytes).toBeLessThanOrEqual(ENCRYPTED_CHUNK_BYTES);
+      expect(await fixture.hasReceivedFile(LARGE_FILE)).toBe(true);
+    });
   });
 
   test('stays cancelled until the next tap', async () => {

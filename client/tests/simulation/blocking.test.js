@@ -100,12 +100,17 @@ describe('in a group whose admin is blocked', () => {
     await blockContact(alice.context, bob.userId);
   });
 
-  test('an unblock applies their state change and discards their message', async () => {
-    await bob.sendText(groupId, 'while blocked');
+  test('an unblock applies their state change', async () => {
     await simulation.advanceUntilSettled(renameGroup(bob.context, groupId, 'Climbers'));
     await simulation.advanceTime();
     await unblockBob();
     expect((await getConversation(alice.context.database, groupId)).title).toBe('Climbers');
+  });
+
+  test('an unblock discards their message', async () => {
+    await bob.sendText(groupId, 'while blocked');
+    await simulation.advanceTime();
+    await unblockBob();
     expect(await alice.listTexts(groupId)).toEqual([]);
   });
 

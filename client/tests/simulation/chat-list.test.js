@@ -75,15 +75,27 @@ test('a voice draft lists a conversation without messages', async () => {
   expect(await alice.listConversations()).toMatchObject([{ voiceDraftMs: 4000 }]);
 });
 
-test('the unread count follows arrivals, deletions and reading', async () => {
+describe('the unread count', () => {
   const getUnreadCount = async () => (await alice.listConversations())[0].unreadCount;
-  for (const text of ['1', '2', '3']) await exchangeText(simulation, bob, alice, text);
-  expect(await getUnreadCount()).toBe(3);
-  await deleteMessageLocally(alice.context, (await alice.listMessages(bob.userId))[0].id);
-  expect(await getUnreadCount()).toBe(2);
-  alice.openConversation(bob.userId);
-  await simulation.advanceTime();
-  expect(await getUnreadCount()).toBe(0);
+
+  beforeEach(async () => {
+    for (const text of ['1', '2', '3']) await exchangeText(simulation, bob, alice, text);
+  });
+
+  test('includes each arrival', async () => {
+    expect(await getUnreadCount()).toBe(3);
+  });
+
+  test('excludes a deleted message', async () => {
+    await deleteMessageLocally(alice.context, (await alice.listMessages(bob.userId))[0].id);
+    expect(await getUnreadCount()).toBe(2);
+  });
+
+  test('is zero after reading', async () => {
+    alice.openConversation(bob.userId);
+    await simulation.advanceTime();
+    expect(await getUnreadCount()).toBe(0);
+  });
 });
 
 test('a pinned conversation precedes later ones until it is unpinned', async () => {

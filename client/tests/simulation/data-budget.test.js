@@ -164,22 +164,31 @@ test('an upload from Wi-Fi pauses on mobile data with an exhausted budget', asyn
   expect(alice.context.budget.heldJobs).toHaveLength(1);
 });
 
-test('a video call that exhausts the budget pauses its video, asks once, and keeps its audio', async () => {
-  const { simulation, alice, bob } = fixture;
+describe('a video call that exhausts the budget', () => {
   async function setReceivedBytes(bytesReceived) {
-    getPeerConnection(bob).stats = [{ id: 'T', type: 'transport', bytesReceived }];
-    await simulation.advanceTime(SETTLE_MS);
+    getPeerConnection(fixture.bob).stats = [{ id: 'T', type: 'transport', bytesReceived }];
+    await fixture.simulation.advanceTime(SETTLE_MS);
   }
 
-  await establishCall(simulation, alice, bob, 'video');
-  await setReceivedBytes(BUDGET_BYTES);
-  expect(getSnapshot(bob)).toMatchObject({
-    state: 'active',
-    hasMicrophone: true,
-    video: { promptReason: 'budget' },
+  beforeEach(async () => {
+    await establishCall(fixture.simulation, fixture.alice, fixture.bob, 'video');
+    await setReceivedBytes(BUDGET_BYTES);
   });
-  expect([alice, bob].map(isSendingVideo)).toEqual([false, false]);
-  getCall(bob).answerVideoPrompt(true);
-  await setReceivedBytes(2 * BUDGET_BYTES);
-  expect([alice, bob].map(isSendingVideo)).toEqual([true, true]);
+
+  test('pauses only its video for a prompt', () => {
+    const { alice, bob } = fixture;
+    expect(getSnapshot(bob)).toMatchObject({
+      state: 'active',
+      hasMicrophone: true,
+      video: { promptReason: 'budget' },
+    });
+    expect([alice, bob].map(isSendingVideo)).toEqual([false, false]);
+  });
+
+  test('does not prompt again after consent', async () => {
+    const { alice, bob } = fixture;
+    getCall(bob).answerVideoPrompt(true);
+    await setReceivedBytes(2 * BUDGET_BYTES);
+    expect([alice, bob].map(isSendingVideo)).toEqual([true, true]);
+  });
 });

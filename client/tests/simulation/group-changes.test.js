@@ -84,10 +84,16 @@ test('at 255 members, one of two concurrent additions is refused as full', async
 });
 
 describe('leaving', () => {
-  test('excludes a member without a revision, and the next revision omits them', async () => {
+  test('excludes a member without a revision', async () => {
     const { alice, ben, chloe } = fixture;
     await fixture.runAction(ben, leaveGroup);
     await fixture.expectRoster([alice, ben, chloe], 'Alice* Chloe');
+    expect(await fixture.getState(alice)).toMatchObject({ version: 1 });
+  });
+
+  test('is recorded by the next revision without a second notice', async () => {
+    const { alice, ben, chloe } = fixture;
+    await fixture.runAction(ben, leaveGroup);
     await fixture.runAction(alice, renameGroup, 'Climbers');
     expect((await fixture.getState(chloe)).members).toHaveLength(2);
     expect(await fixture.listNotices(chloe)).toMatchObject([

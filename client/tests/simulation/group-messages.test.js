@@ -118,12 +118,18 @@ describe('when a member has uninstalled without leaving', () => {
     message = await fixture.postText(fixture.alice, 'Saturday?');
   });
 
-  test('the others receive the text, and its details show who is waiting', async () => {
-    const { simulation, alice, ben, groupId } = fixture;
+  test('the others receive the text', async () => {
+    expect(await fixture.ben.listTexts(fixture.groupId)).toEqual(['Saturday?']);
+  });
+
+  test('the chat has no pending message', async () => {
+    expect(await fixture.alice.listConversations()).toMatchObject([{ pendingCount: 0 }]);
+  });
+
+  test('their copy still waits after 29 days', async () => {
+    const { simulation, alice } = fixture;
     await simulation.advanceTime(29 * DAY_MS);
-    expect(await ben.listTexts(groupId)).toEqual(['Saturday?']);
     expect(await getCopyStatuses(alice, message)).toEqual({ Ben: 'delivered', Chloe: 'sent' });
-    expect(await alice.listConversations()).toMatchObject([{ pendingCount: 0 }]);
   });
 
   test('their copy fails after 30 days, and the bubble does not', async () => {

@@ -1,7 +1,4 @@
-/** Returns the options of `fc.assert`. PROPERTY_SEED and PROPERTY_RUNS override them. */
+/** Returns the options of `fc.assert`. PROPERTY_RUNS overrides `defaultRunCount`. */
 export function getPropertyOptions(defaultRunCount) {
-  return {
-    seed: Number(process.env.PROPERTY_SEED ?? 20270108),
-    numRuns: Number(process.env.PROPERTY_RUNS ?? defaultRunCount),
-  };
+  return { numRuns: Number(process.env.PROPERTY_RUNS ?? defaultRunCount) };
 }

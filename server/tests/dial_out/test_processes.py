@@ -55,9 +55,12 @@ async def owner_process(settings, caller):
         await process.communicate()
 
 
-async def test_tones_and_hang_up_work_from_another_process(caller, owner_process):
+async def test_tones_work_from_another_process(caller, owner_process):
     await caller.post(f"{CALL_PATH}/dtmf", tones="12#")
-    await read_output_until(owner_process, "tones: 12#")
+    assert await read_output_until(owner_process, "tones: 12#")
+
+
+async def test_hang_up_works_from_another_process(caller, owner_process):
     assert (await caller.hang_up()).json()["endReason"] == "hung_up"
     await read_output_until(owner_process, "hung up")
     assert await caller.list_amounts() == [500, -2]
