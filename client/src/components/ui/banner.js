@@ -26,26 +26,29 @@ function BannerContent({ tone, icon = CircleAlert, title, message, action, class
       <View className="h-5 justify-center">
         <Icon as={icon} color={accent} size={18} />
       </View>
-      <View className="flex-1">
-        {title ? (
-          <Text variant="small" weight="600" color={accent}>
-            {title}
+      {/* A long action wraps below the text. */}
+      <View className="flex-1 flex-row flex-wrap items-start justify-end gap-2">
+        <View className="shrink grow basis-3/5">
+          {title ? (
+            <Text variant="small" weight="600" color={accent}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="small" weight={title ? '400' : '500'} color={title ? 'text' : accent}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="small" weight={title ? '400' : '500'} color={title ? 'text' : accent}>
-          {message}
-        </Text>
+        </View>
+        {action && (
+          <Touchable
+            className="-my-3 min-h-11 min-w-11 items-center justify-center px-1"
+            onPress={() => action.onPress()}
+          >
+            <Text variant="small" weight="700" color={accent}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable
-          className="-my-3 min-h-11 min-w-11 items-center justify-center px-1"
-          onPress={() => action.onPress()}
-        >
-          <Text variant="small" weight="700" color={accent}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }
