@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { attachMicrophoneMeter } from './microphone-meter';
 import { isPermissionGranted } from './overrides';
 
 const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
@@ -23,6 +24,7 @@ export const webRtc = {
 
   createPeerConnection(configuration) {
     const peerConnection = new RTCPeerConnection(configuration);
+    attachMicrophoneMeter(peerConnection);
     // A phone plays a received audio track by itself.
     const speaker = Object.assign(new Audio(), { autoplay: true });
     peerConnection.addEventListener('track', ({ track }) => {

@@ -16,12 +16,19 @@ const MAX_EXCESS_BYTES = 6000;
 
 /** Chooses the Opus bitrate once a second. Both phones run it on the same two-way byte count. */
 export class AudioBitrateController {
+  /** Whether the call exceeds its budget by so much that the bitrate can fall no further. */
+  isBudgetExhausted = false;
+
   #bitrate = MAX_AUDIO_BITRATE;
   #congestionLimit = MAX_AUDIO_BITRATE;
+  #videoBytes = 0;
 
-  selectBitrate({ totalBytes, elapsedMs, isCongested }) {
+  selectBitrate({ totalBytes, elapsedMs, isCongested, hasVideo }) {
     const budgetBytes = SETUP_BYTES + (BUDGET_BYTES_PER_SECOND * elapsedMs) / SECOND_MS;
-    const excessRatio = Math.min(1, Math.max(0, (totalBytes - budgetBytes) / MAX_EXCESS_BYTES));
+    if (hasVideo) this.#videoBytes = Math.max(0, totalBytes - budgetBytes);
+    const excessBytes = totalBytes - this.#videoBytes - budgetBytes;
+    const excessRatio = Math.min(1, Math.max(0, excessBytes / MAX_EXCESS_BYTES));
+    this.isBudgetExhausted = excessBytes >= MAX_EXCESS_BYTES;
     const budgetLimit = MAX_AUDIO_BITRATE - excessRatio * (MAX_AUDIO_BITRATE - MIN_BUDGET_BITRATE);
     this.#congestionLimit = isCongested
       ? Math.max(MIN_CONGESTION_BITRATE, this.#bitrate - CONGESTION_DECREASE)

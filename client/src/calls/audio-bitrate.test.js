@@ -21,3 +21,14 @@ test('congestion lowers the bitrate to 6 kbps, and it recovers afterwards', () =
   expect(selectBitrates(controller, 10, { isCongested: true }).at(-1)).toBe(6000);
   expect(selectBitrates(controller, 120).at(-1)).toBe(16_000);
 });
+
+test('the bytes of video do not lower the bitrate', () => {
+  const sample = { totalBytes: 1e6, hasVideo: true };
+  expect(selectBitrates(new AudioBitrateController(), 1, sample)).toEqual([16_000]);
+});
+
+test('the budget applies again to the bytes that follow video', () => {
+  const controller = new AudioBitrateController();
+  selectBitrates(controller, 1, { totalBytes: 1e6, hasVideo: true });
+  expect(selectBitrates(controller, 1, { totalBytes: 1e6 + 3000 })).toEqual([13_000]);
+});

@@ -2,6 +2,7 @@ import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
 import { Mutex } from 'async-mutex';
 import EventEmitter from 'eventemitter3';
 
+import { CallMicrophone } from './call-microphone';
 import { NEXT_STATES, STATE_TIMEOUT_MS, TIMEOUT_REASONS } from './call-states';
 import { fetchIceServers } from './ice-servers';
 import { MediaLink } from './media-link';
@@ -108,7 +109,7 @@ export class Call extends EventEmitter {
   }
 
   setMuted(isMuted) {
-    for (const track of this.#microphone?.getTracks() ?? []) track.enabled = !isMuted;
+    this.#microphone?.setMuted(isMuted);
     this.updateSnapshot({ isMuted });
   }
 
@@ -119,10 +120,10 @@ export class Call extends EventEmitter {
   /** `endReason` names its texts under `call.endReasons` in the language files. */
   end(endReason) {
     if (this.isEnded) return;
-    const { adapters, clock, tasks } = this.#context;
+    const { clock, tasks } = this.#context;
     const durationSec = Math.floor(this.#getDurationMs() / SECOND_MS);
     clock.clearTimeout(this.#durationTimer);
-    if (this.#microphone) adapters.webRtc.releaseStream(this.#microphone);
+    this.#microphone?.close();
     this.#microphone = null;
     this.link?.close().catch((error) => tasks.reportError(error));
     this.enterState('ended', { endReason, durationSec, hasMicrophone: false });
@@ -131,11 +132,11 @@ export class Call extends EventEmitter {
 
   async #openMicrophone() {
     const { webRtc } = this.#context.adapters;
-    const microphone = await webRtc.openStream({ audio: true });
-    if (!microphone) this.end('microphoneDenied');
-    else if (this.isEnded) webRtc.releaseStream(microphone);
+    const stream = await webRtc.openStream({ audio: true });
+    if (!stream) this.end('microphoneDenied');
+    else if (this.isEnded) webRtc.releaseStream(stream);
     this.#assertInProgress();
-    this.#microphone = microphone;
+    this.#microphone = new CallMicrophone(this.#context, stream);
     this.setMuted(this.snapshot.isMuted);
     this.updateSnapshot({ hasMicrophone: true });
   }

@@ -15,6 +15,14 @@ function findStats(report, type, kind) {
   return [...report.values()].find((stats) => stats.type === type && stats.kind === kind);
 }
 
+/** Returns the levels of the microphone, also while its track is disabled, and of the peer. */
+export function readAudioLevels(report) {
+  return {
+    localLevel: findStats(report, 'media-source', 'audio')?.audioLevel ?? 0,
+    remoteLevel: findStats(report, 'inbound-rtp', 'audio')?.audioLevel ?? 0,
+  };
+}
+
 /** Turns successive getStats() reports into samples of a link's data use and quality. */
 export class LinkMonitor {
   #wireCounter = new WireCounter();

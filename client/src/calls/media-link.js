@@ -1,7 +1,7 @@
 import EventEmitter from 'eventemitter3';
 
 import { AudioBitrateController } from './audio-bitrate';
-import { LinkMonitor } from './link-monitor';
+import { LinkMonitor, readAudioLevels } from './link-monitor';
 import { SECOND_MS } from '../constants/time';
 
 const SAMPLE_INTERVAL_MS = SECOND_MS;
@@ -23,7 +23,11 @@ export async function updateEncoding(sender, changes) {
  * Emits 'state' with each `connectionState`, and, once connected, a LinkMonitor 'sample' a second.
  */
 export class MediaLink extends EventEmitter {
+  /** Set while video flows. Its bytes do not count against the voice budget. */
+  hasVideo = false;
+
   #context;
+  #microphone;
   #audioSender;
   #audioBitrate = new AudioBitrateController();
   #monitor = new LinkMonitor();
@@ -34,12 +38,13 @@ export class MediaLink extends EventEmitter {
   constructor(context, { microphone, iceServers }) {
     super();
     this.#context = context;
+    this.#microphone = microphone;
     this.peerConnection = context.adapters.webRtc.createPeerConnection({
       iceServers,
       bundlePolicy: 'max-bundle',
       tcpCandidatePolicy: 'disabled',
     });
-    this.#audioSender = this.peerConnection.addTrack(microphone.getTracks()[0], microphone);
+    this.#audioSender = this.peerConnection.addTrack(microphone.track, microphone.stream);
     this.peerConnection.addEventListener('connectionstatechange', () => this.#handleStateChange());
   }
 
@@ -88,15 +93,27 @@ export class MediaLink extends EventEmitter {
     const { clock, tasks } = this.#context;
     this.#sampleTimer = clock.setTimeout(() => {
       this.#scheduleSample();
-      tasks.run(() => this.#adaptAudioBitrate());
+      tasks.run(() => this.#adaptAudio());
     }, SAMPLE_INTERVAL_MS);
   }
 
-  async #adaptAudioBitrate() {
+  async #adaptAudio() {
     const { totalBytes, isCongested } = await this.#takeSample();
+    if (this.#isClosed) return;
+    const { hasVideo, peerConnection } = this;
     const elapsedMs = this.#context.clock.now() - this.#connectedAt;
-    const maxBitrate = this.#audioBitrate.selectBitrate({ totalBytes, elapsedMs, isCongested });
-    if (!this.#isClosed) await updateEncoding(this.#audioSender, { maxBitrate });
+    const maxBitrate = this.#audioBitrate.selectBitrate({
+      totalBytes,
+      elapsedMs,
+      isCongested,
+      hasVideo,
+    });
+    if (this.#audioBitrate.isBudgetExhausted) {
+      this.#microphone.startGate(async () => readAudioLevels(await peerConnection.getStats()));
+    } else {
+      this.#microphone.stopGate();
+    }
+    await updateEncoding(this.#audioSender, { maxBitrate });
   }
 
   async #takeSample() {

@@ -164,6 +164,7 @@ export class PeerCall extends Call {
 
   #publishVideo() {
     const video = this.#video.getSnapshot();
+    if (this.link) this.link.hasVideo = video.isActive && !video.isPaused;
     this.updateSnapshot({ video, media: video.isActive ? 'video' : this.snapshot.media });
   }
 
