@@ -101,6 +101,8 @@ export class Account extends EventEmitter {
 
   /** Erases the user's data, also when the server cannot be reached to revoke the token. */
   async signOut() {
+    // While the token is valid, so that the peer is told.
+    this.context.calls.current?.end('hungUp');
     this.context.connection.removeAllListeners('unauthorized');
     await this.context.tasks.run(() => revokeToken(this.#http, SIGN_OUT_TIMEOUT_MS));
     await this.#stopAndErase();
