@@ -17,6 +17,28 @@ function readRemoteUfrag({ page }) {
   );
 }
 
+/** Keeps the socket of the page's latest frame in `globalThis.relaySocket`. */
+function exposeRelaySocket({ page }) {
+  return page.evaluate(() => {
+    const { send } = WebSocket.prototype;
+    WebSocket.prototype.send = function (frame) {
+      globalThis.relaySocket = this;
+      send.call(this, frame);
+    };
+  });
+}
+
+/** Queues the page's outgoing frames until it calls `globalThis.releaseRelayFrames`. */
+function holdRelayFrames({ page }) {
+  return page.evaluate(() => {
+    const { send } = WebSocket.prototype;
+    const release = new Promise((resolve) => (globalThis.releaseRelayFrames = resolve));
+    WebSocket.prototype.send = function (frame) {
+      release.then(() => send.call(this, frame));
+    };
+  });
+}
+
 test('a voice call carries sound both ways, is logged, and its entry calls back', async ({
   createPhone,
 }) => {
@@ -65,18 +87,46 @@ test('a change from Wi-Fi to cellular on either side restarts ICE in the same ca
   }
 });
 
-test('a call explains a denied microphone, and a missing connection', async ({
-  createPhone,
-  server,
-}) => {
+test('two users who call each other at the same moment get one call', async ({ createPhone }) => {
+  const phones = await createCallers(createPhone);
+  await phones[1].startChat(phones[0]);
+  await Promise.all(phones.map(holdRelayFrames));
+  for (const phone of phones) await phone.getButton('Voice call').click();
+  for (const { page } of phones) await page.evaluate(() => globalThis.releaseRelayFrames());
+  await waitForActiveCall(...phones);
+  for (const phone of phones) await expectMediaToArrive(phone, 'audio');
+  await endCall(phones[0]);
+  for (const phone of phones) {
+    await openDrawerEntry(phone, 'Calls');
+    await expect(phone.getRow(/voice/i)).toHaveCount(1);
+  }
+});
+
+test('a call continues when the relay socket drops', async ({ createPhone }) => {
+  const [amara, ben] = await createCallers(createPhone);
+  await exposeRelaySocket(amara);
+  await connectCall(amara, ben);
+  await Promise.all([
+    amara.page.waitForEvent('websocket'),
+    amara.page.evaluate(() => globalThis.relaySocket.close()),
+  ]);
+  for (const phone of [amara, ben]) await expectMediaToArrive(phone, 'audio');
+  await endCall(ben);
+  await expect(amara.getButton('End')).toBeHidden();
+});
+
+test('a call explains a denied microphone', async ({ createPhone, server }) => {
   const overrides = { deniedPermissions: ['microphone'] };
   const amara = await createPhone('Amara Sample', { overrides });
   await amara.startChat(await server.createClient('Ben Example'));
   await amara.getButton('Voice call').click();
   await expect(amara.getText('The microphone is off for Pipit')).toBeVisible();
   await expect(amara.getButton('Open settings')).toBeVisible();
-  await amara.getButton('Close').click();
+});
 
+test('a call explains a missing connection', async ({ createPhone, server }) => {
+  const amara = await createPhone('Amara Sample');
+  await amara.startChat(await server.createClient('Ben Example'));
   await amara.setOnline(false);
   await amara.getButton('Voice call').click();
   await expect(amara.getText('No connection')).toBeVisible();
