@@ -1,7 +1,11 @@
 import { getAttachment } from '../../client/src/db/attachments';
 import { sendAttachment } from '../../client/src/media/send-attachment';
 
-const PHOTO_DETAILS = { width: 1280, height: 960, thumbHash: '1QcSHQRnh493V4dIh4eXh1h4kJUI' };
+export const PHOTO_DETAILS = {
+  width: 1280,
+  height: 960,
+  thumbHash: '1QcSHQRnh493V4dIh4eXh1h4kJUI',
+};
 
 /** Sends each of `files`, which are byte arrays, as a photo from the HeadlessClient `sender`. */
 export async function sendPhotos(sender, conversationId, files) {

@@ -52,6 +52,12 @@ class Host {
     this.address = this.addAddress();
   }
 
+  /** Makes this host's new TCP connections use `algorithm`, whatever the machine's default. */
+  setCongestionControl(algorithm) {
+    const route = [`${SUBNET}.0/24`, 'dev', this.deviceName];
+    this.#runIpCommand('route', 'replace', ...route, 'congctl', algorithm);
+  }
+
   /** Removes this host's route to `address`. */
   blockAddress(address) {
     this.#runIpCommand('route', 'add', 'unreachable', address);
@@ -76,7 +82,10 @@ export class TestNetwork {
     return network;
   }
 
-  /** Replaces the link's `{ roundTripMs, bitsPerSecond, maxQueueSeconds, isDown }`. */
+  /**
+   * Replaces the link's `{ roundTripMs, bitsPerSecond, maxQueueSeconds, isDown }`. With
+   * `expiresConnections`, it drops all later packets of the connections so far, as a NAT does.
+   */
   async configureLink(address, settings) {
     await this.#queryRouter({ [address]: settings });
   }

@@ -15,7 +15,7 @@ import struct
 import sys
 from collections import defaultdict
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 TUNSETIFF = 0x400454CA
 IFF_TUN_WITHOUT_PACKET_INFO = 0x1001
@@ -34,11 +34,17 @@ class Direction:
     byte_count: int = 0
     tcp_byte_count: int = 0
     idle_at: float = 0
+    seen_port_pairs: set[bytes] = field(default_factory=set)
+    expired_port_pairs: set[bytes] = field(default_factory=set)
 
     def transmit_packet(self, packet: bytes, deliver: Callable[[bytes], None]) -> None:
         loop = asyncio.get_running_loop()
         if self.is_down or self.idle_at - loop.time() > self.max_queue_seconds:
             return
+        port_pair = packet[20:24]
+        if port_pair in self.expired_port_pairs:
+            return
+        self.seen_port_pairs.add(port_pair)
         self.byte_count += len(packet)
         if packet[9] == socket.IPPROTO_TCP:
             self.tcp_byte_count += len(packet)
@@ -50,6 +56,8 @@ class Direction:
         self.bits_per_second = settings.get("bitsPerSecond", Direction.bits_per_second)
         self.max_queue_seconds = settings.get("maxQueueSeconds", Direction.max_queue_seconds)
         self.is_down = bool(settings.get("isDown"))
+        if settings.get("expiresConnections"):
+            self.expired_port_pairs |= self.seen_port_pairs
 
 
 def open_tun_device(name: str) -> int:
