@@ -3,7 +3,7 @@ import { Text } from '../../client/src/components/ui/text';
 
 function PositionMap({ position: { latitude, longitude } }) {
   return (
-    <Text color="text-muted" style={{ margin: 'auto' }}>
+    <Text color="text-muted" className="text-center" style={{ margin: 'auto', padding: 24 }}>
       A phone shows a map of {latitude},{longitude}
     </Text>
   );

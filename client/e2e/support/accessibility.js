@@ -42,8 +42,14 @@ function createFontScaleCss(fontScale) {
   const sizes = Array.from({ length: MAX_TEXT_SIZE_PX }, (_, index) => index + 1);
   const createRule = (property, size) =>
     `[style*="${property}: ${size}px"]:not([aria-hidden=true] *) { ${property}: ${size * fontScale}px !important }`;
+  const createClassRule = (size) =>
+    `[class*="leading-[${size}px]"] { line-height: ${size * fontScale}px !important }`;
   return sizes
-    .map((size) => createRule('font-size', size) + createRule('line-height', size))
+    .flatMap((size) => [
+      createRule('font-size', size),
+      createRule('line-height', size),
+      createClassRule(size),
+    ])
     .join('');
 }
 
@@ -51,10 +57,12 @@ async function applyDisplayMode(page, { colorScheme, viewport, fontScale }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await page.evaluate(
-    async (css) => {
+    async ({ css, scale }) => {
       document.adoptedStyleSheets = [await new CSSStyleSheet().replace(css)];
+      globalThis.previewOverrides.fontScale = scale;
+      visualViewport.dispatchEvent(new Event('resize'));
     },
-    fontScale ? createFontScaleCss(fontScale) : '',
+    { css: fontScale ? createFontScaleCss(fontScale) : '', scale: fontScale },
   );
   await page.waitForTimeout(SETTLE_MS);
   // On a busy machine the last frame of a transition comes late.
