@@ -59,6 +59,8 @@ function createNativeProject(platform) {
 module.exports = {
   // The first native test also transforms every route.
   testTimeout: 300_000,
+  // Workers retain each file's modules, and Jest kills one that needs over 0.5 s to free its heap.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     {
       ...createNodeProject('unit', [
