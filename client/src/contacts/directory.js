@@ -5,6 +5,7 @@ import { downloadAvatar, fetchProfiles, lookUpUsers } from '../api/users';
 import { DAY_MS } from '../constants/time';
 import { getAvatarImage, saveAvatarImage } from '../db/avatars';
 import {
+  clearAvatarRef,
   getContact,
   listContacts,
   listUnknownUserIds,
@@ -97,17 +98,29 @@ export class Directory {
    * downloads nothing and returns null.
    */
   loadAvatar(userId, avatarRef, signal) {
-    const { budget, database, http } = this.#context;
+    const { budget, database } = this.#context;
     return this.#avatarQueue.runTask(userId, async () => {
       const storedImage = await getAvatarImage(database, userId, avatarRef);
       if (storedImage) return storedImage;
       if (budget.isEnforced || !(await mayDownloadAvatar(database, userId))) return null;
       const image = await this.#avatarSemaphore.runExclusive(() =>
-        signal?.aborted ? null : downloadAvatar(http, userId),
+        signal?.aborted ? null : this.#fetchAvatar(userId, avatarRef),
       );
       if (image) await saveAvatarImage(database, userId, avatarRef, image);
       return image;
     });
+  }
+
+  /** Returns null for a removed avatar, and clears its reference so that it is requested once. */
+  async #fetchAvatar(userId, avatarRef) {
+    const { database, http } = this.#context;
+    try {
+      return await downloadAvatar(http, userId);
+    } catch (error) {
+      if (error.status !== 404) throw error;
+      await clearAvatarRef(database, userId, avatarRef);
+      return null;
+    }
   }
 
   async #refreshBatch(userIds) {

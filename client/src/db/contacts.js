@@ -33,7 +33,8 @@ export function saveContactProfile(db, profile, fetchedAt) {
        avatarRef = excluded.avatarRef,
        verifiedKey = verifiedKey AND publicIdentityKey = excluded.publicIdentityKey,
        publicIdentityKey = excluded.publicIdentityKey,
-       fetchedAt = excluded.fetchedAt`,
+       fetchedAt = excluded.fetchedAt,
+       isDeleted = 0`,
     [id, phoneE164, displayName, avatarRef, publicIdentityKey, fetchedAt, phoneE164],
   );
 }
@@ -45,6 +46,13 @@ export async function markContactDeleted(tx, userId) {
     'DELETE FROM phoneLookups WHERE phoneE164 = (SELECT phoneE164 FROM contacts WHERE userId = ?)',
     [userId],
   );
+}
+
+export function clearAvatarRef(db, userId, avatarRef) {
+  return db.run('UPDATE contacts SET avatarRef = NULL WHERE userId = ? AND avatarRef = ?', [
+    userId,
+    avatarRef,
+  ]);
 }
 
 export function setAddressBookName(db, userId, addressBookName) {
