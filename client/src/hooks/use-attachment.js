@@ -10,6 +10,9 @@ import { getPosterUri } from '../media/video';
 
 const ATTACHMENT_TABLES = ['attachments'];
 
+// A transfer's writes rerun the query of every bubble on screen.
+const isSameRow = (first, second) => JSON.stringify(first) === JSON.stringify(second);
+
 const getFileUri = ({ files }, localPath) => files.getUri(localPath);
 
 function useResolvedUri(resolveUri, localPath) {
@@ -66,7 +69,7 @@ function getTransferState(attachment, isTransferDue) {
 export function useAttachment({ id }) {
   const context = useAccountContext();
   const query = useCallback((db) => getAttachment(db, id), [id]);
-  const { data } = useLiveQuery(query, ATTACHMENT_TABLES);
+  const { data } = useLiveQuery(query, ATTACHMENT_TABLES, isSameRow);
   // A recycled list row still holds the previous message's result.
   const attachment = data?.messageId === id ? data : undefined;
   const status = useTransferSelector((transfers) => transfers.getStatus(id));

@@ -5,9 +5,10 @@ import { coalesceRuns } from '../utils/coalesce-runs';
 
 /**
  * Returns `{ data, error, retry }` from `query(database)`, which runs again after each commit to one
- * of `tables`. Both parameters must be stable. `data` is undefined until the first result.
+ * of `tables`. All parameters must be stable. `data` is undefined until the first result. A result
+ * for which `isEqual(previousData, data)` holds causes no render.
  */
-export function useLiveQuery(query, tables) {
+export function useLiveQuery(query, tables, isEqual) {
   const { database } = useAccountContext();
   const [result, setResult] = useState({});
   const [attemptCount, setAttemptCount] = useState(0);
@@ -20,7 +21,9 @@ export function useLiveQuery(query, tables) {
         (data) => ({ data }),
         (error) => ({ error }),
       );
-      if (isSubscribed) setResult(nextResult);
+      if (!isSubscribed) return;
+      const isUnchanged = ({ data }) => data !== undefined && isEqual?.(data, nextResult.data);
+      setResult((previous) => (isUnchanged(previous) ? previous : nextResult));
     });
 
     function handleChange(changedTables) {
@@ -33,7 +36,7 @@ export function useLiveQuery(query, tables) {
       isSubscribed = false;
       database.off('change', handleChange);
     };
-  }, [database, query, tables, attemptCount]);
+  }, [database, query, tables, isEqual, attemptCount]);
 
   return { ...result, retry: () => setAttemptCount(attemptCount + 1) };
 }

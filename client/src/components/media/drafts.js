@@ -1,6 +1,6 @@
 // A source is `{ uri, type, mimeType?, fileName? }` from the camera or the gallery. Its draft is
 // `{ source, kind, picture, thumbHash, variants }`, with one variant per quality level.
-import { runWithImage, saveScaledImage } from './image-encoding';
+import { runWithImage, runWithScaledImage, saveAsWebp } from './image-encoding';
 import { MAX_VIDEO_SECONDS } from '../../media/constants';
 import { MediaError } from '../../media/errors';
 import { isTooElongated, QUALITY_LEVELS } from '../../media/quality';
@@ -11,7 +11,7 @@ const THUMB_HASH_SOURCE_SIDE = 100;
 const QUALITIES = Object.keys(QUALITY_LEVELS);
 
 async function createThumbHash({ mediaCodec, temporaryFiles }, image) {
-  const { uri } = await saveScaledImage(image, THUMB_HASH_SOURCE_SIDE);
+  const { uri } = await runWithScaledImage(image, THUMB_HASH_SOURCE_SIDE, saveAsWebp);
   const thumbHash = await mediaCodec.createThumbHash(uri);
   await temporaryFiles.deleteFile(uri);
   return thumbHash;
@@ -23,18 +23,32 @@ function getEncodingLoss(source, image) {
   return isTooElongated(image) ? 'detail' : null;
 }
 
+async function saveVariant({ temporaryFiles }, image) {
+  const file = await saveAsWebp(image);
+  return { ...file, sizeBytes: await temporaryFiles.getSize(file.uri) };
+}
+
+/** Scales each size from the next larger one, so that the full-size `image` is read only once. */
+function encodePhoto(adapters, image) {
+  return runWithScaledImage(image, QUALITY_LEVELS.normal.photoLongSide, (normalImage) =>
+    runWithScaledImage(normalImage, QUALITY_LEVELS.dataSaver.photoLongSide, async (smallImage) => ({
+      variants: {
+        dataSaver: await saveVariant(adapters, smallImage),
+        normal: await saveVariant(adapters, normalImage),
+      },
+      thumbHash: await createThumbHash(adapters, smallImage),
+    })),
+  );
+}
+
 function preparePhoto(adapters, source) {
   return runWithImage(source.uri, async (image) => {
-    const variants = {};
-    for (const quality of QUALITIES) {
-      const file = await saveScaledImage(image, QUALITY_LEVELS[quality].photoLongSide);
-      variants[quality] = { ...file, sizeBytes: await adapters.temporaryFiles.getSize(file.uri) };
-    }
+    const { variants, thumbHash } = await encodePhoto(adapters, image);
     return {
       kind: 'image',
       variants,
       picture: variants.dataSaver,
-      thumbHash: await createThumbHash(adapters, image),
+      thumbHash,
       encodingLoss: getEncodingLoss(source, image),
     };
   });

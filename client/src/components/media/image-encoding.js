@@ -2,6 +2,9 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { fitDimensions, PHOTO_WEBP_QUALITY } from '../../media/quality';
 
+// Android's bilinear filter aliases in a larger step, and the noise costs bytes.
+const MAX_STEP_RATIO = 2.25;
+
 /**
  * Decodes `source`, a URI or an image, and resolves to the result of `operation(image)`. Decoding
  * applies the EXIF orientation. `transform` can add steps to the manipulator's context.
@@ -24,10 +27,11 @@ export function saveAsWebp(image, options) {
   return image.saveAsync({ format: SaveFormat.WEBP, compress: PHOTO_WEBP_QUALITY, ...options });
 }
 
-/** Resolves to `{ uri, width, height }` of a temporary WebP file that fits `longSide`. */
-export function saveScaledImage(image, longSide) {
-  return runWithImage(image, saveAsWebp, (context) =>
-    // Android's bilinear filter aliases in one large step, and the noise costs bytes.
-    context.resize(fitDimensions(image, 2 * longSide)).resize(fitDimensions(image, longSide)),
-  );
+/** As runWithImage, for a copy of the decoded `image` that fits `longSide`. */
+export function runWithScaledImage(image, longSide, operation) {
+  const needsTwoSteps = Math.max(image.width, image.height) > MAX_STEP_RATIO * longSide;
+  return runWithImage(image, operation, (context) => {
+    if (needsTwoSteps) context.resize(fitDimensions(image, 2 * longSide));
+    return context.resize(fitDimensions(image, longSide));
+  });
 }

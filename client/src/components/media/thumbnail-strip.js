@@ -45,6 +45,8 @@ export function ThumbnailStrip({ items, selectedIndex, getKey, renderThumbnail, 
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        // The default window would render all of 50 thumbnails on each change.
+        windowSize={3}
         data={items}
         extraData={selectedIndex}
         keyExtractor={getKey}
