@@ -83,10 +83,11 @@ export function Viewfinder({ onCapture }) {
             setCameraState({ isReady: false, error: new MediaError('camera_unavailable') })
           }
         />
-        <ErrorBanner
-          error={cameraState.error ?? capture.error ?? gallery.error ?? modeChange.error}
-          className="absolute inset-x-4 top-4"
-        />
+        <View className="absolute inset-x-4 top-4">
+          <ErrorBanner
+            error={cameraState.error ?? capture.error ?? gallery.error ?? modeChange.error}
+          />
+        </View>
       </View>
       <CameraControls
         mode={mode}
