@@ -80,6 +80,10 @@ export class Simulation {
     return promise;
   }
 
+  countPendingTimers() {
+    return this.#timers.countTimers();
+  }
+
   async stop() {
     for (const phone of this.#phones) {
       await phone.close();

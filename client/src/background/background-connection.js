@@ -8,8 +8,11 @@ const EXCHANGE_IDLE_TIMEOUT_MS = 25 * SECOND_MS;
 const SUSPEND_IDLE_TIMEOUT_MS = 3 * SECOND_MS;
 const MAX_HOLD_MS = 3 * MINUTE_MS;
 
-/** Resolves when a connected socket has been silent for `idleTimeoutMs`, or after MAX_HOLD_MS. */
-function waitForIdleSocket({ clock, connection, events }, idleTimeoutMs) {
+/**
+ * Resolves when a connected socket has been silent for `idleTimeoutMs`, when `signal` aborts, or
+ * after MAX_HOLD_MS.
+ */
+function waitForIdleSocket({ clock, connection }, idleTimeoutMs, signal) {
   return new Promise((resolve) => {
     const deadlineTimer = clock.setTimeout(finishWait, MAX_HOLD_MS);
     let idleTimer = null;
@@ -23,13 +26,14 @@ function waitForIdleSocket({ clock, connection, events }, idleTimeoutMs) {
       clock.clearTimeout(deadlineTimer);
       clock.clearTimeout(idleTimer);
       connection.off('status', restartIdleTimer).off('relayEvent', restartIdleTimer);
-      events.off('stop', finishWait);
+      signal.removeEventListener('abort', finishWait);
       resolve();
     }
 
     connection.on('status', restartIdleTimer).on('relayEvent', restartIdleTimer);
-    events.on('stop', finishWait);
-    restartIdleTimer();
+    signal.addEventListener('abort', finishWait);
+    if (signal.aborted) finishWait();
+    else restartIdleTimer();
   });
 }
 
@@ -43,10 +47,12 @@ function waitForIdleSocket({ clock, connection, events }, idleTimeoutMs) {
 export class BackgroundConnection {
   #context;
   #holdCount = 0;
+  #stopController = new AbortController();
 
   constructor(context) {
     const { events, tasks, visibility } = context;
     this.#context = context;
+    events.on('stop', () => this.#stopController.abort());
     events.on('foregroundChanged', (isForeground) => {
       if (!isForeground) tasks.run(() => this.#prepareForSuspension());
     });
@@ -73,7 +79,7 @@ export class BackgroundConnection {
 
   async #holdSocket(idleTimeoutMs) {
     this.#holdCount += 1;
-    await waitForIdleSocket(this.#context, idleTimeoutMs);
+    await waitForIdleSocket(this.#context, idleTimeoutMs, this.#stopController.signal);
     this.#holdCount -= 1;
     if (this.#context.adapters.push && !this.#isSocketInUse())
       this.#context.connection.disconnect();

@@ -207,3 +207,12 @@ describe('with push', () => {
     expect(uploadCounts).toEqual([1, 1, 2]);
   });
 });
+
+test('an account that stops during a call in the background leaves no timer', async () => {
+  await establishCall(simulation, alice, bob);
+  setForeground(bob, false);
+  await Promise.all([alice.close(), bob.close()]);
+  // The relay's own timers expire.
+  await simulation.advanceTime();
+  expect(simulation.countPendingTimers()).toBe(0);
+});
