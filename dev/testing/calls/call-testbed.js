@@ -61,11 +61,12 @@ export class CallTestbed {
     );
   }
 
-  /** As installPair, with both phones signed up and the caller in their chat. */
+  /** As installPair, with both phones signed up, the caller in their chat and the turns in step. */
   async createPair(options) {
     const [caller, callee] = await this.installPair(options);
     await Promise.all([caller.signUp(), callee.signUp()]);
     await caller.startChat(callee);
+    await Promise.all([caller, callee].map(({ page }) => page.evaluate(startConversation)));
     return [caller, callee];
   }
 
@@ -122,6 +123,15 @@ export class CallTestbed {
     this.#browsers.push(browser);
     return browser;
   }
+}
+
+/**
+ * A recording plays from the moment that its microphone opens. If the app opened them first, the
+ * callee's turns would lag by the ringing time. The app's streams share this one's source.
+ */
+async function startConversation() {
+  const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+  globalThis.conversation = { stream, startTime: performance.now() };
 }
 
 async function fetchLatestCode({ apiUrl, phoneE164 }) {

@@ -51,11 +51,21 @@ function readSpeech({ voice }) {
   return scaleToLevel(samples, SPEECH_DBFS);
 }
 
+function listTurns(role) {
+  return SPEAKERS[role].turns.split(' ').map((turn) => turn.split('-').map(Number));
+}
+
+/** Returns whether `role` has the turn `elapsedSeconds` into the repeating conversation. */
+export function isInTurn(role, elapsedSeconds) {
+  const seconds = elapsedSeconds % DURATION_SECONDS;
+  return listTurns(role).some(([start, end]) => seconds >= start && seconds < end);
+}
+
 function cutIntoTurns(speech, turns) {
   const track = new Float32Array(SAMPLE_COUNT);
   let speechOffset = 0;
-  for (const turn of turns.split(' ')) {
-    const [start, end] = turn.split('-').map((seconds) => Math.round(seconds * SAMPLE_RATE));
+  for (const turn of turns) {
+    const [start, end] = turn.map((seconds) => Math.round(seconds * SAMPLE_RATE));
     track.set(speech.subarray(speechOffset, speechOffset + end - start), start);
     speechOffset += end - start;
   }
@@ -86,6 +96,6 @@ export function writeConversationAudio(outputPath, { role, isStreet }) {
   const noise = isStreet
     ? scaleToLevel(createStreetNoise(pinkNoise), STREET_NOISE_DBFS)
     : scaleToLevel(pinkNoise, ROOM_NOISE_DBFS);
-  const samples = mixTracks([cutIntoTurns(readSpeech(speaker), speaker.turns), noise]);
+  const samples = mixTracks([cutIntoTurns(readSpeech(speaker), listTurns(role)), noise]);
   runFfmpeg([...RAW_FORMAT, '-i', '-', outputPath], samples);
 }
