@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Presence, PresenceTransition } from './presence';
-import { Text } from './text';
+import { Text, TEXT_STYLES } from './text';
 import { Touchable } from './touchable';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useFormat } from '../../hooks/use-format';
@@ -17,13 +17,14 @@ const TONES = {
 
 function BannerContent({ tone, icon = CircleAlert, title, message, action, className = '' }) {
   const { fill, accent } = TONES[tone];
+  const lineHeight = TEXT_STYLES.small.lineHeight * useWindowDimensions().fontScale;
   useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role="alert"
       className={`flex-row items-start gap-2 rounded-2xl p-3 ${fill} ${className}`}
     >
-      <View className="h-5 justify-center">
+      <View className="justify-center" style={{ minHeight: lineHeight }}>
         <Icon as={icon} color={accent} size={18} />
       </View>
       {/* A long action wraps below the text. */}
@@ -40,7 +41,7 @@ function BannerContent({ tone, icon = CircleAlert, title, message, action, class
         </View>
         {action && (
           <Touchable
-            className="-my-3 min-h-11 min-w-11 items-center justify-center px-1"
+            className="-my-3 min-h-11 min-w-11 items-center justify-center px-1 py-3"
             onPress={() => action.onPress()}
           >
             <Text variant="small" weight="700" color={accent}>
