@@ -69,9 +69,11 @@ export default function WelcomeScreen() {
             <Text role="heading" variant="headline" className="text-center">
               {t('welcome.title')}
             </Text>
-            <Text color="text-muted" className="max-w-64 text-center">
-              {t('welcome.description')}
-            </Text>
+            {!refusalCode && (
+              <Text color="text-muted" className="max-w-64 text-center">
+                {t('welcome.description')}
+              </Text>
+            )}
           </View>
           {refusalCode && (
             <Banner

@@ -44,7 +44,7 @@ export default function TopUpScreen() {
         action={{ label: t('common.retry'), onPress: retry }}
         className="mx-4"
       />
-      {!credit && !error && <Spinner className="py-8" />}
+      {!credit && !error && <Spinner className="flex-1" />}
       {credit && (
         <ScrollView contentContainerClassName="pb-6">
           <View className="items-center gap-1 px-4 pb-6 pt-4">

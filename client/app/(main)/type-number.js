@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { InviteButton } from '../../src/components/contacts/invite-button';
 import { PhoneNumberField } from '../../src/components/phone-number/phone-number-field';
-import { Banner, ErrorBanner } from '../../src/components/ui/banner';
+import { ErrorBanner } from '../../src/components/ui/banner';
 import { Button } from '../../src/components/ui/button';
+import { Card } from '../../src/components/ui/card';
 import { Header } from '../../src/components/ui/header';
 import { FormBody, Screen } from '../../src/components/ui/screen';
+import { Text } from '../../src/components/ui/text';
 import { acceptContact } from '../../src/db/contacts';
 import { useAsyncAction } from '../../src/hooks/use-async-action';
 import { usePhoneNumberInput } from '../../src/hooks/use-phone-number-input';
@@ -56,10 +58,12 @@ export default function TypeNumberScreen() {
         />
         <ErrorBanner error={startChat.error} />
         {phoneE164 === unregisteredNumber && (
-          <>
-            <Banner tone="info" message={t('newChat.notRegistered', { number })} />
+          <Card className="gap-3 p-4">
+            <Text role="alert" weight="500">
+              {t('newChat.notRegistered', { number })}
+            </Text>
             <InviteButton name={number} />
-          </>
+          </Card>
         )}
       </FormBody>
     </Screen>

@@ -61,14 +61,14 @@ function CostSamples() {
 /** The Welcome artwork. It shrinks to the logo when the form needs the room. */
 export function WelcomeHero({ isCompact }) {
   const { top } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <View
       className="overflow-hidden rounded-b-sheet bg-primary-container"
       style={{ paddingTop: top }}
     >
-      {isCompact || isKeyboardVisible || height < MIN_WINDOW_HEIGHT ? (
+      {isCompact || isKeyboardVisible || height < MIN_WINDOW_HEIGHT * Math.max(1, fontScale) ? (
         <View className="items-center py-2">
           <Logo size={56} />
         </View>

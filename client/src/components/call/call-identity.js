@@ -15,9 +15,9 @@ export function CallIdentity({ snapshot, picture, children }) {
   const hasRoom = !useIsShortScreen() || snapshot.connectedAt === null;
   const isTimer = snapshot.state === 'active';
   return (
-    <ScrollView contentContainerClassName="items-center gap-1 px-6 pb-3 pt-6">
-      {hasRoom &&
-        (picture ?? <CallAvatar contact={contact} isRinging={snapshot.state === 'ringing'} />)}
+    <ScrollView contentContainerClassName="grow items-center gap-1 px-6 pb-3 pt-6">
+      {picture ??
+        (hasRoom && <CallAvatar contact={contact} isRinging={snapshot.state === 'ringing'} />)}
       <Text role="heading" variant="headline" numberOfLines={2} className="text-center">
         {getContactName(contact)}
       </Text>

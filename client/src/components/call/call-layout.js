@@ -30,7 +30,7 @@ export function CallLayout({
       <CallHeader snapshot={snapshot} />
       <CallIdentity snapshot={snapshot} picture={stage ? false : picture}>
         {detail}
-        {stage && <View className="self-stretch">{stage}</View>}
+        {stage && <View className="-mx-3 mt-auto self-stretch">{stage}</View>}
       </CallIdentity>
       <View className="gap-3 px-3 pb-3">
         {notice}

@@ -62,11 +62,21 @@ export function CallLogRow({ call }) {
       ) : (
         <Avatar id={peerId} name={name} avatarRef={call.avatarRef} size={44} />
       )}
-      <View className="flex-1 items-start">
-        <Text weight="600" color={isMissed ? 'error' : 'text'} numberOfLines={1}>
-          {name}
-        </Text>
-        <View className="max-w-full flex-row items-center gap-1">
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center justify-between gap-2">
+          <Text
+            weight="600"
+            color={isMissed ? 'error' : 'text'}
+            numberOfLines={1}
+            className="shrink"
+          >
+            {name}
+          </Text>
+          <Text variant="caption" color="text-muted">
+            {formatters.formatTime(call.startedAt)}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-1">
           <View accessible role="img" aria-label={t(`calls.direction.${direction}`)}>
             <Icon
               as={isMissed ? PhoneMissed : DIRECTION_ICONS[direction]}
@@ -74,16 +84,11 @@ export function CallLogRow({ call }) {
               size={15}
             />
           </View>
-          <Text variant="small" color="text-muted" className="shrink">
+          <Text variant="small" color="text-muted" className="flex-1">
             {describeCall(t, formatters, call)}
           </Text>
+          {call.bytesUsed > 0 && <DataChip kind="total" byteCount={call.bytesUsed} />}
         </View>
-      </View>
-      <View className="items-end gap-1">
-        <Text variant="caption" color="text-muted">
-          {formatters.formatTime(call.startedAt)}
-        </Text>
-        {call.bytesUsed > 0 && <DataChip kind="total" byteCount={call.bytesUsed} />}
       </View>
       <Icon as={MEDIA_ICONS[media] ?? MEDIA_ICONS.voice} color="primary" size={20} />
     </Touchable>

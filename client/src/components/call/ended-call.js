@@ -38,7 +38,7 @@ function EndExplanation({ snapshot }) {
   const { endReason, isTurnOff, media } = snapshot;
   const context = isTurnOff && media !== 'pstn' ? 'turnOff' : media;
   return (
-    <Text color="text-muted" className="max-w-80 text-center">
+    <Text color="text-muted" className="max-w-72 text-center">
       {t(`call.endReasons.${endReason}.description`, { name, context })}
     </Text>
   );
@@ -50,7 +50,7 @@ export function EndedCall({ snapshot, detail, onCallAgain }) {
   const dismissCall = () => calls.dismissEndedCall();
   if (snapshot.endReason === 'microphoneDenied') {
     return (
-      <CallBackdrop>
+      <CallBackdrop background={null}>
         <PermissionDenied permission="callMicrophone" icon={MicOff}>
           <Button variant="text" label={t('common.close')} onPress={dismissCall} />
         </PermissionDenied>

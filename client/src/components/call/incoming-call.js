@@ -8,10 +8,12 @@ import { CallHeader } from './call-header';
 import { CallIdentity } from './call-identity';
 import { CostChip } from './cost-chip';
 import { VOICE_BYTES_PER_MINUTE } from '../../calls/video-limits';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { BudgetWarning } from '../usage/budget-notice';
 
 export function IncomingCall({ call, snapshot }) {
   const { t } = useTranslation();
+  const bottomPadding = useIsShortScreen() ? 'pb-6' : 'pb-12';
   const isVideo = snapshot.media === 'video';
   return (
     <CallBackdrop>
@@ -27,7 +29,7 @@ export function IncomingCall({ call, snapshot }) {
         )}
       </CallIdentity>
       <BudgetWarning className="mx-3 mb-6" />
-      <View className="flex-row pb-12">
+      <View className={`flex-row ${bottomPadding}`}>
         <CallControl
           isLarge
           tone="end"

@@ -11,6 +11,7 @@ import { VideoLayout } from './video-layout';
 import { VideoNotice } from './video-notice';
 import { isIncomingRing } from '../../calls/call-states';
 import { useStartCall } from '../../hooks/use-call';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { useAccountContext } from '../../hooks/use-runtime';
 
 function CameraControls({ call, snapshot }) {
@@ -44,6 +45,7 @@ function CameraControls({ call, snapshot }) {
 /** Every state of a call between two Pipit users. */
 export function PeerCallScreen({ call, snapshot }) {
   const startCall = useStartCall();
+  const ownVideoHeight = useIsShortScreen() ? 'h-20' : 'h-[200px]';
   const { peerId, media, video } = snapshot;
   if (isIncomingRing(snapshot)) return <IncomingCall call={call} snapshot={snapshot} />;
   const layoutProps = {
@@ -57,7 +59,9 @@ export function PeerCallScreen({ call, snapshot }) {
   return (
     <CallLayout
       {...layoutProps}
-      picture={showsOwnVideo ? <OwnVideo video={video} className="mb-3 h-[200px]" /> : undefined}
+      picture={
+        showsOwnVideo ? <OwnVideo video={video} className={`mb-3 ${ownVideoHeight}`} /> : undefined
+      }
       onCallAgain={() => startCall(peerId, media)}
     />
   );

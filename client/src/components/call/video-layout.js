@@ -10,6 +10,8 @@ import { ControlPanel } from './control-panel';
 import { OwnVideo } from './own-video';
 import { getContactName } from '../../contacts/names';
 import { useCallContact } from '../../hooks/use-call';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { useAdapters } from '../../hooks/use-runtime';
 import { DataChip } from '../ui/data-chip';
 import { Icon } from '../ui/icon';
@@ -20,8 +22,9 @@ function VideoHeader({ name, snapshot }) {
   const { meterSamples, bytesUsed, video } = snapshot;
   const status = useCallStatus(snapshot);
   const bitrate = useBitrateText(meterSamples.at(-1)?.bitsPerSecond);
+  const isNarrow = useIsNarrowScreen();
   return (
-    <View className="min-h-14 flex-row items-center gap-1 rounded-card bg-overlay pe-3">
+    <View className="min-h-14 flex-row items-center gap-1 rounded-card bg-overlay py-1 pe-3">
       <MinimiseButton />
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
@@ -41,10 +44,12 @@ function VideoHeader({ name, snapshot }) {
           <Text role="timer" variant="caption" className="shrink" style={TABULAR_DIGITS_STYLE}>
             {t('call.meter.summary', { status, ...bitrate })}
           </Text>
-          <BitrateBars samples={meterSamples} barCount={8} barWidth={3} height={12} />
+          {!isNarrow && (
+            <BitrateBars samples={meterSamples} barCount={8} barWidth={3} height={12} />
+          )}
         </View>
       </View>
-      <DataChip isLarge kind="total" byteCount={bytesUsed} />
+      <DataChip isLarge={!isNarrow} kind="total" byteCount={bytesUsed} />
     </View>
   );
 }
@@ -55,6 +60,7 @@ export function VideoLayout({ call, snapshot, notice, controls }) {
   const { VideoView } = useAdapters().webRtc;
   const name = getContactName(useCallContact(snapshot));
   const { video } = snapshot;
+  const ownVideoHeight = useIsShortScreen() ? 'h-28' : 'h-36';
   const peerVideo = (
     <View
       accessible
@@ -70,7 +76,7 @@ export function VideoLayout({ call, snapshot, notice, controls }) {
       <View className="flex-1 gap-3 p-3">
         <VideoHeader name={name} snapshot={snapshot} />
         <View className="flex-1" />
-        {video.isCameraOn && <OwnVideo video={video} className="h-36 self-end" />}
+        {video.isCameraOn && <OwnVideo video={video} className={`self-end ${ownVideoHeight}`} />}
         {notice}
         <ControlPanel call={call} snapshot={snapshot}>
           {controls}

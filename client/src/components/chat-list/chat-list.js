@@ -9,6 +9,7 @@ import { ChatMenu } from './chat-menu';
 import { ChatRow } from './chat-row';
 import { SearchResults } from './search-results';
 import { TEXT_MESSAGE_BYTES } from '../../constants/data-costs';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { QueryFallback } from '../app/query-fallback';
 import { Button } from '../ui/button';
 import { DataChip } from '../ui/data-chip';
@@ -21,6 +22,7 @@ const openNewChat = () => router.navigate('/new-chat');
 
 function EmptyChatList() {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   return (
     <>
       <EmptyState
@@ -30,12 +32,14 @@ function EmptyChatList() {
       >
         <Button icon={SquarePen} label={t('chats.startChat')} onPress={openNewChat} />
       </EmptyState>
-      <View className="flex-row flex-wrap items-center justify-center gap-2 p-4">
-        <Text variant="small" color="text-muted">
-          {t('chats.textCost')}
-        </Text>
-        <DataChip kind="upload" byteCount={TEXT_MESSAGE_BYTES} />
-      </View>
+      {!isShortScreen && (
+        <View className="flex-row flex-wrap items-center justify-center gap-2 p-4">
+          <Text variant="small" color="text-muted">
+            {t('chats.textCost')}
+          </Text>
+          <DataChip kind="upload" byteCount={TEXT_MESSAGE_BYTES} />
+        </View>
+      )}
     </>
   );
 }

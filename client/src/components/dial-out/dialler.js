@@ -41,7 +41,7 @@ function EncryptionNotice() {
   return (
     <View className="flex-row items-center justify-center gap-2">
       <Icon as={LockOpen} color="text-muted" size={20} />
-      <Text variant={variant} weight="400" color="text-muted" className="max-w-[280px] shrink">
+      <Text variant={variant} weight="400" color="text-muted" className="max-w-80 shrink">
         <Trans
           i18nKey="dialOut.notEncrypted"
           components={{ bold: <Text variant={variant} weight="600" /> }}

@@ -23,7 +23,8 @@ const LETTERS_STYLE = { letterSpacing: 1 };
 
 /** Shows `symbol` or `icon`. `onPress` receives the symbol. */
 export function Key({ symbol, letters, icon, label = symbol, onPress, onLongPress }) {
-  const isCompact = useWindowDimensions().height < MIN_FULL_KEYPAD_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_KEYPAD_SCREEN_HEIGHT * Math.max(1, fontScale);
   const size = isCompact ? 'min-h-11' : 'min-h-[60px]';
 
   function handlePress() {

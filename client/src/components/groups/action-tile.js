@@ -6,7 +6,7 @@ import { Touchable } from '../ui/touchable';
 export function ActionTile({ icon, label, onPress, ...props }) {
   return (
     <Touchable
-      className="min-h-16 flex-1 items-center justify-center gap-1 rounded-card border border-card-border bg-surface px-0.5 py-2"
+      className="min-h-16 flex-1 items-center gap-1 rounded-card border border-card-border bg-surface px-0.5 py-[9px]"
       onPress={() => onPress()}
       {...props}
     >

@@ -10,6 +10,7 @@ import { filterContacts, sortContactsByName } from '../../contacts/contact-searc
 import { isTrustedContact } from '../../contacts/strangers';
 import { listContacts } from '../../db/contacts';
 import { useAddressBook } from '../../hooks/use-address-book';
+import { useIsNarrowScreen } from '../../hooks/use-is-narrow-screen';
 import { useLiveQuery } from '../../hooks/use-live-query';
 import { useAdapters } from '../../hooks/use-runtime';
 import { Banner, ErrorBanner } from '../ui/banner';
@@ -64,6 +65,10 @@ export function MemberPicker({ title, selection, children }) {
     (contact) => isTrustedContact(contact) || (isSearching && chosenIds.has(contact.userId)),
   );
   const isEmpty = candidates.length === 0;
+  const selectedCount = selectedIds.length;
+  const countText = useIsNarrowScreen()
+    ? t('groups.info.memberCount', { memberCount: selectedCount, capacity })
+    : t('groups.picker.selectedCount', { selectedCount, capacity });
 
   function selectFoundUser(userId) {
     selectUser(userId);
@@ -74,7 +79,7 @@ export function MemberPicker({ title, selection, children }) {
     <Screen>
       <Header title={title}>
         <Text aria-live="polite" variant="small" color="text-muted" className="pe-2.5">
-          {t('groups.picker.selectedCount', { selectedCount: selectedIds.length, capacity })}
+          {countText}
         </Text>
       </Header>
       <SearchField label={t('newChat.search')} value={query} onChangeText={setQuery} />

@@ -58,7 +58,7 @@ export function LocationBubble({ message, conversation }) {
       <View className={`flex-row flex-wrap items-center gap-x-1.5 border-t ${border}`}>
         {/* The key closes an open map when the list recycles this bubble. */}
         <MapLink key={message.id} position={position} title={title} color={linkColor} />
-        <View className="-mt-2 ms-auto py-2">
+        <View className="ms-auto py-1.5">
           <MessageMeta message={message} tone={tone} />
         </View>
       </View>

@@ -101,7 +101,7 @@ export function CameraControls({ mode, capture, isReady, onChangeMode, onFlip, o
           label={t('media.camera.mode')}
           options={MODES.map((value) => ({ value, label: t(`media.camera.${value}`) }))}
           value={mode}
-          className="w-60"
+          className="w-72"
           onChange={onChangeMode}
         />
       )}

@@ -34,7 +34,7 @@ function QualityOption({ drafts, quality, isSelected, disabled, onPress }) {
       role="radio"
       aria-checked={isSelected}
       disabled={disabled}
-      className={`flex-1 gap-2.5 rounded-card border-2 bg-surface p-3 ${isSelected ? 'border-primary' : 'border-surface'}`}
+      className={`flex-1 justify-between gap-2.5 rounded-card border-2 bg-surface p-3 ${isSelected ? 'border-primary' : 'border-surface'}`}
       onPress={onPress}
     >
       <View className="flex-row items-center justify-between gap-2">

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CATEGORY_FILLS } from './category-fills';
 import { useFormat } from '../../hooks/use-format';
@@ -9,9 +9,18 @@ import { sumBytes, sumTraffic } from '../../usage/traffic';
 import { Card } from '../ui/card';
 import { TABULAR_DIGITS_STYLE, Text } from '../ui/text';
 
+const MIN_SINGLE_LINE_WIDTH = 320;
+
+/** Returns whether the text is too large for a name and two figures on one line. */
+function useIsStacked() {
+  const { width, fontScale } = useWindowDimensions();
+  return width < MIN_SINGLE_LINE_WIDTH * fontScale;
+}
+
 function Cell(textProps) {
+  const width = useIsStacked() ? 'w-2/5' : 'w-1/4';
   return (
-    <View className="w-1/4 items-end">
+    <View className={`items-end ${width}`}>
       <Text variant="preview" style={TABULAR_DIGITS_STYLE} {...textProps} />
     </View>
   );
@@ -21,6 +30,9 @@ function Cell(textProps) {
 function TrafficRow({ name, traffic, fill, weight, color }) {
   const { t } = useTranslation();
   const { formatBytes } = useFormat();
+  const nameLayout = useIsStacked()
+    ? 'grow basis-3/4 flex-row flex-wrap items-baseline gap-x-2'
+    : 'flex-1 items-start';
   const sent = formatBytes(traffic.bytesOut);
   const received = formatBytes(traffic.bytesIn);
   return (
@@ -28,10 +40,10 @@ function TrafficRow({ name, traffic, fill, weight, color }) {
       accessible
       role="group"
       aria-label={t('usage.rowLabel', { name, sent, received })}
-      className="flex-row items-center px-4"
+      className="flex-row flex-wrap items-center justify-end px-4"
     >
       {fill ? <View className={`me-3 h-8 w-2.5 rounded ${fill}`} /> : null}
-      <View className="flex-1 items-start">
+      <View className={nameLayout}>
         <Text weight={weight ?? '500'} color={color}>
           {name}
         </Text>
@@ -54,13 +66,16 @@ function TrafficRow({ name, traffic, fill, weight, color }) {
 /** The bytes sent and received in `month`, the result of summarizeMonth. */
 export function CategoryTable({ month: { categories, metered } }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'usage' });
+  const isStacked = useIsStacked();
   return (
     <Card className="gap-2 py-3">
       <View className="-mb-1 flex-row px-4">
         <View className="flex-1 items-start">
-          <Text variant="caption" color="text-muted">
-            {t('category')}
-          </Text>
+          {!isStacked && (
+            <Text variant="caption" color="text-muted">
+              {t('category')}
+            </Text>
+          )}
         </View>
         <Cell variant="caption" color="text-muted">
           {t('sent')}
