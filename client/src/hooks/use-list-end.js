@@ -1,18 +1,22 @@
 import { useRef, useState } from 'react';
 
-/** Within this fraction of its height from the end, the list follows new messages. */
-export const END_THRESHOLD = 0.2;
+// Within this fraction of its height from the end, the list follows new messages.
+const END_THRESHOLD = 0.2;
+const ROUNDING_TOLERANCE = 1;
 
 /**
- * Tracks whether the FlashList of `page` `isAtEnd`. FlashList's autoscroll stops following if more
- * messages arrive during its animation, so `resumeAutoscroll` continues until a scroll upwards.
- * On iOS that animation also falls behind the keyboard's, so call `keepEndVisible` on each layout.
+ * Tracks whether the FlashList of `page` `isAtEnd`, and keeps it there until a scroll upwards.
+ *
+ * FlashList's own autoscroll loses the end during a burst of messages, falls behind the keyboard on
+ * iOS, and undoes a jump to a message when that measures new rows.
  */
-export function useListEnd(listRef, { key, messages, hasNewerMessages }) {
+export function useListEnd(listRef, { key, messages, hasNewerMessages }, { isJumping }) {
   const [isAtEnd, setIsAtEnd] = useState(true);
   const lastScroll = useRef(null);
-  const lastMessageId = useRef(null);
+  const lastHeight = useRef(0);
+  const lastMessageId = useRef(messages.at(-1).id);
   const isFollowing = () => lastScroll.current?.key === key && lastScroll.current.isFollowing;
+  const scrollToEnd = (options) => listRef.current?.getNativeScrollRef().scrollToEnd(options);
 
   function recordOffset(scrollEvent) {
     const list = listRef.current;
@@ -21,21 +25,26 @@ export function useListEnd(listRef, { key, messages, hasNewerMessages }) {
     const { height } = scrollEvent?.layoutMeasurement ?? list.getWindowSize();
     const endDistance = list.getChildContainerDimensions().height - offset - height;
     const isNearEnd = endDistance <= END_THRESHOLD * height && !hasNewerMessages;
-    const isCatchingUp = isFollowing() && offset >= lastScroll.current.offset;
-    lastScroll.current = { key, offset, isFollowing: isNearEnd || isCatchingUp };
+    const isLeaving = offset < lastScroll.current?.offset && endDistance > ROUNDING_TOLERANCE;
+    const isCatchingUp = isFollowing() && !isLeaving;
+    lastScroll.current = { key, offset, isLeaving, isFollowing: isNearEnd || isCatchingUp };
     setIsAtEnd(isNearEnd);
   }
 
-  function resumeAutoscroll() {
-    const { id } = messages.at(-1);
-    if (id === lastMessageId.current) return;
-    lastMessageId.current = id;
-    if (isFollowing()) listRef.current?.getNativeScrollRef().scrollToEnd();
+  function handleContentSizeChange() {
+    const hasNewMessage = messages.at(-1).id !== lastMessageId.current;
+    lastMessageId.current = messages.at(-1).id;
+    if (!isFollowing()) return;
+    // A move upwards also changes the size, as measured heights replace the estimated ones.
+    const isMovingUp = isJumping || lastScroll.current.isLeaving;
+    if (hasNewMessage || !isMovingUp) scrollToEnd({ animated: true });
   }
 
-  function keepEndVisible() {
-    if (isFollowing()) listRef.current?.getNativeScrollRef().scrollToEnd({ animated: false });
+  function handleLayout({ nativeEvent: { layout } }) {
+    const hasShrunk = layout.height < lastHeight.current;
+    lastHeight.current = layout.height;
+    if (hasShrunk && isFollowing()) scrollToEnd({ animated: false });
   }
 
-  return { isAtEnd, keepEndVisible, recordOffset, resumeAutoscroll };
+  return { isAtEnd, handleContentSizeChange, handleLayout, recordOffset };
 }

@@ -6,12 +6,11 @@ import { EntryMotion } from './entry-motion';
 import { MessageRow } from './message-row';
 import { buildMessageRows } from './message-rows';
 import { ScrollToLatestButton } from './scroll-to-latest-button';
-import { END_THRESHOLD, useListEnd } from '../../hooks/use-list-end';
+import { useListEnd } from '../../hooks/use-list-end';
 import { useUnseenCount } from '../../hooks/use-new-messages';
 import { useAccountContext } from '../../hooks/use-runtime';
 
 const ANCHORING = { startRenderingFromBottom: true };
-const AUTOSCROLL_ANCHORING = { ...ANCHORING, autoscrollToBottomThreshold: END_THRESHOLD };
 
 /** Renders the loaded page of `history`. `navigation` is its result of useMessageNavigation. */
 export function MessageScroller({
@@ -22,10 +21,10 @@ export function MessageScroller({
   newMessageIds,
 }) {
   const { clock } = useAccountContext();
-  const { key, anchorId, messages, hasNewerMessages } = history.page;
+  const { key, anchorId, messages } = history.page;
   const { listRef, highlightedId, scrollToLatest } = navigation;
   const { unseenCount, markSeen } = useUnseenCount(conversation.id, unreadSummary.readPosition);
-  const listEnd = useListEnd(listRef, history.page);
+  const listEnd = useListEnd(listRef, history.page, { isJumping: highlightedId !== null });
   const rows = useMemo(
     () => buildMessageRows(messages, clock.now(), unreadSummary),
     [messages, clock, unreadSummary],
@@ -57,7 +56,7 @@ export function MessageScroller({
   }
 
   return (
-    <View className="flex-1" onLayout={listEnd.keepEndVisible}>
+    <View className="flex-1" onLayout={listEnd.handleLayout}>
       <FlashList
         key={key}
         ref={listRef}
@@ -66,10 +65,10 @@ export function MessageScroller({
         getItemType={(row) => row.message.kind}
         renderItem={renderRow}
         initialScrollIndex={anchorIndex === -1 ? undefined : anchorIndex}
-        maintainVisibleContentPosition={hasNewerMessages ? ANCHORING : AUTOSCROLL_ANCHORING}
+        maintainVisibleContentPosition={ANCHORING}
         onLoad={recordScrollPosition}
         onScroll={recordScrollPosition}
-        onContentSizeChange={listEnd.resumeAutoscroll}
+        onContentSizeChange={listEnd.handleContentSizeChange}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={1}
         onEndReached={history.loadNewerMessages}
