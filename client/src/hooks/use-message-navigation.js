@@ -17,7 +17,10 @@ export function useMessageNavigation(conversationId, history, initialHighlighted
   function scrollToMessage(messageId) {
     setHighlightedId(messageId);
     const index = findIndex(messageId);
-    if (index === -1) loadAround(messageId);
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    // A new page mounts a new list. Scrolling this one would measure rows, and if that takes over
+    // 100 ms, FlashList mistakes the change of height for new content and returns to the end.
+    if (index < startIndex || index > endIndex) loadAround(messageId);
     else listRef.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }
 
