@@ -49,6 +49,9 @@ test('message actions', async ({ createPhone, server }) => {
   await phone.getButton('Delete for everyone').click();
   await captureScreen(phone, 'actions-delete');
   await phone.getButton('Cancel').click();
+  await openMessageMenu(phone, phone.getMessages('Recipe'));
+  await captureScreen(phone, 'actions-link-menu');
+  await phone.getButton('Close').click({ position: { x: 10, y: 10 } });
 
   const proposal = await ben.sendText(groupId, 'Clear skies on Saturday. Shall we do the trail?');
   await sendReaction(ben.context, proposal.id, '👍');
