@@ -62,7 +62,8 @@ function CategoryList({ conversationId, category }) {
       data={[...messages].reverse()}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <Item message={item} />}
+      // The key keeps a recycled row from showing the error of its previous message.
+      renderItem={({ item }) => <Item key={item.id} message={item} />}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={CONTENT_STYLE}
     />

@@ -90,7 +90,11 @@ export function DocumentBubble({ message, isContinuation }) {
       className="p-2.5"
     >
       {transfer.state === 'ready' ? (
-        <OpenDocumentButton attachment={transfer.attachment} fileName={message.details.fileName}>
+        <OpenDocumentButton
+          key={message.id}
+          attachment={transfer.attachment}
+          fileName={message.details.fileName}
+        >
           {summary}
         </OpenDocumentButton>
       ) : (
