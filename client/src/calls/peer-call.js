@@ -149,6 +149,8 @@ export class PeerCall extends Call {
       const negotiation = this.#negotiation;
       if (!negotiation) return;
       await this.#video.updateCamera();
+      // The call can end while the camera opens, and Android crashes if a closed link negotiates.
+      if (this.isEnded) return;
       if (this.#video.getFlags().isCameraOn) negotiation.addVideoSender();
       const needsOffer =
         !negotiation.local || negotiation.local.generation === this.#lostGeneration;
