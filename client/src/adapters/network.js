@@ -7,10 +7,10 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export const network = {
   /** Calls `listener` with the current state and each change. Returns a function that unsubscribes. */
   subscribe(listener) {
-    return NetInfo.addEventListener(({ isConnected, type, details }) =>
+    return NetInfo.addEventListener(({ type, details }) =>
       listener({
-        // null means unknown, and only a connection attempt can tell.
-        isConnected: isConnected !== false,
+        // NetInfo's own isConnected is false for a transport that it cannot name, such as satellite.
+        isConnected: type !== 'none',
         type,
         isExpensive: details?.isConnectionExpensive ?? true,
         // iOS reports every Wi-Fi as free, also a hotspot or a satellite terminal.
