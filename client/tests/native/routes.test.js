@@ -200,5 +200,10 @@ describe('signed in', () => {
     expect(button).toHaveStyle({ backgroundColor: palettes.dark.primary });
   });
 
+  test.each(['index', 'viewer'])("a chat's %s has no full-screen back swipe", async (name) => {
+    await openRoute(`chats/[conversationId]/${name}`, getMessageParams('image'));
+    expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toHaveLength(0);
+  });
+
   testRoutes(SIGNED_IN_ROUTES);
 });
