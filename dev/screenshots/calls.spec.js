@@ -6,9 +6,11 @@ import {
   endCall,
   expectMediaToArrive,
   getSwitch,
+  placeCallWithoutRoute,
   waitForActiveCall,
 } from '../../client/e2e/support/calls';
 import { test } from '../../client/e2e/support/fixtures';
+import { openCamera } from '../../client/e2e/support/media';
 
 /** Makes the page's bandwidth estimate as low as that of a 2G link. */
 function lowerBandwidthEstimate({ page }) {
@@ -17,6 +19,14 @@ function lowerBandwidthEstimate({ page }) {
     const getStats = peerConnection.getStats.bind(peerConnection);
     const lowerEstimate = ([id, stats]) => [id, { ...stats, availableOutgoingBitrate: 50_000 }];
     peerConnection.getStats = async () => new Map([...(await getStats())].map(lowerEstimate));
+  });
+}
+
+function reportDisconnection({ page }) {
+  return page.evaluate(() => {
+    const { peerConnection } = globalThis;
+    Object.defineProperty(peerConnection, 'connectionState', { value: 'disconnected' });
+    peerConnection.dispatchEvent(new Event('connectionstatechange'));
   });
 }
 
@@ -37,6 +47,9 @@ test('voice calls and the Calls log', async ({ createPhone }) => {
   await captureScreen(amara, 'call-voice');
   await amara.getButton('Minimise call').click();
   await captureScreen(amara, 'call-minimised');
+  await openCamera(amara);
+  await captureScreen(amara, 'call-camera-in-use');
+  await amara.getButton('Close').click();
   await endCall(ben);
   await amara.getButton(/^Return to/).waitFor({ state: 'hidden' });
 
@@ -80,4 +93,27 @@ test('a denied microphone', async ({ createPhone }) => {
   const [amara] = await createCallers(createPhone, { overrides });
   await amara.getButton('Voice call').click();
   await captureScreen(amara, 'call-microphone-denied');
+});
+
+test('a call without video that loses its link', async ({ createPhone }) => {
+  const overrides = { deniedPermissions: ['camera'] };
+  const [amara, ben] = await createCallers(createPhone, {}, { overrides });
+  await setCameraArtwork(amara, 'portrait');
+  await amara.getButton('Video call').click();
+  await ben.getButton('Voice only').click();
+  await waitForActiveCall(amara, ben);
+  await captureScreen(amara, 'call-video-declined');
+  await getSwitch(ben, 'Video').click();
+  await ben.getText('can’t use the camera').waitFor();
+  await captureScreen(ben, 'call-camera-denied');
+  await reportDisconnection(amara);
+  await amara.getText('Reconnecting…').waitFor();
+  await captureScreen(amara, 'call-reconnecting');
+});
+
+test('a call without a route', async ({ createPhone }) => {
+  const [amara, ben] = await createCallers(createPhone);
+  await placeCallWithoutRoute(amara, ben);
+  await amara.getText('doesn’t relay calls').waitFor();
+  await captureScreen(amara, 'call-no-route');
 });

@@ -43,6 +43,9 @@ test('chat list, search and info screens', async ({ createPhone, server }) => {
   await phone.getField('Search chats').fill('sample');
   await expect(phone.getRow('paint')).toBeVisible();
   await captureScreen(phone, 'chat-list-search');
+  await phone.getField('Search chats').fill('ferry');
+  await phone.getText('Nothing found').waitFor();
+  await captureScreen(phone, 'chat-list-no-results');
   await phone.getButton('Clear search').click();
 
   await phone.openChat('Weekend Hikers');

@@ -1,5 +1,6 @@
 import { captureScreen } from './capture';
 import { expect, test } from '../../client/e2e/support/fixtures';
+import { openSettings } from '../../client/e2e/support/settings';
 
 const FIRST_TEXTS = {
   'Esi Mock': 'Thanks, it arrived this morning',
@@ -67,4 +68,14 @@ test('new chat without contacts', async ({ createPhone }) => {
   await phone.getButton('Start chat').click();
   await expect(phone.getText('isn’t on Pipit yet')).toBeVisible();
   await captureScreen(phone, 'chats-type-number');
+});
+
+test('an address book without anyone on Pipit', async ({ createPhone }) => {
+  const addressBook = [{ displayName: 'Farid Sample', phoneE164: '+12025550172' }];
+  const phone = await createPhone('Riley Sample', { overrides: { addressBook } });
+  await openSettings(phone, 'Safety numbers');
+  await captureScreen(phone, 'privacy-safety-numbers-empty');
+  await phone.getButton('Start chat').click();
+  await phone.getText('None of your contacts').waitFor();
+  await captureScreen(phone, 'chats-no-contacts');
 });

@@ -51,4 +51,9 @@ test('a call that runs out of credit', async ({ createPhone }) => {
   await phone.getButton('Top up').click();
   await phone.getRow('Top-up').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'top-up-history');
+  await phone.getRow('Top-up').click();
+  await captureScreen(phone, 'top-up-receipt-sheet');
+  await phone.page.goto('/calls');
+  await phone.getRow('$2.00').waitFor();
+  await captureScreen(phone, 'calls-log-dial-out');
 });

@@ -7,11 +7,11 @@ import {
   openNewGroup,
   registerAccounts,
   runMemberAction,
+  waitForGroupId,
 } from '../../client/e2e/support/groups';
 import { sendAttachment } from '../../client/src/media/send-attachment';
 import { leaveGroup } from '../../client/src/messaging/groups/actions';
 import { sendMessage } from '../../client/src/messaging/outgoing-messages';
-import { waitUntil } from '../testing/wait-until';
 
 const NAMES = [
   'Amara Sample',
@@ -39,10 +39,6 @@ const ATTACHMENTS = [
     bytes: FILE_BYTES,
   },
 ];
-
-function waitForGroupId(client) {
-  return waitUntil(async () => (await client.listConversations())[0]?.id);
-}
 
 test('groups', async ({ createPhone, server }) => {
   test.slow();
@@ -85,7 +81,9 @@ test('groups', async ({ createPhone, server }) => {
   await captureScreen(phone, 'groups-info');
   await phone.getButton('Options for Diego Test').click();
   await captureScreen(phone, 'groups-member-menu');
-  await phone.page.keyboard.press('Escape');
+  await phone.getButton('Remove').click();
+  await captureScreen(phone, 'groups-remove');
+  await phone.getButton('Cancel').click();
   await phone.getButton('Rename').click();
   await captureScreen(phone, 'groups-rename');
   await phone.getButton('Save').click();
@@ -94,6 +92,8 @@ test('groups', async ({ createPhone, server }) => {
   await phone.getButton('Leave').click();
   await expect(phone.getText('You left')).toBeVisible();
   await captureScreen(phone, 'groups-read-only');
+  await phone.getButton('Group info').click();
+  await captureScreen(phone, 'groups-former-member');
 });
 
 test('large group', async ({ createPhone, server }) => {

@@ -73,6 +73,7 @@ for (const { name, texts, direction, options, names, messages } of LANGUAGES) {
     await phone.getButton(texts.conversation.send).click();
     await friend.sendText(userId, 'Platform 4, at noon?');
     await sendVoiceNote(friend, userId);
+    await phone.getButton(texts.voice.play).waitFor();
     await captureAs('conversation');
     await phone.getRow(names[1]).click();
     await captureAs('contact-info');

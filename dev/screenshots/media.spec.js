@@ -13,6 +13,9 @@ import {
   sendDocumentFile,
   sendPreview,
 } from '../../client/e2e/support/media';
+import { openChatWithBen } from '../../client/e2e/support/message-actions';
+import { DAY_MS } from '../../client/src/constants/time';
+import { sendDocument } from '../testing/attachments';
 
 test('media', async ({ createPhone, server }) => {
   const [amara, ben] = await createChatPair(createPhone, {
@@ -21,6 +24,7 @@ test('media', async ({ createPhone, server }) => {
     },
   });
   const photo = await createPhotoFile(amara, 'lake');
+  await amara.getButton('Accept').click();
   await amara.getButton('Attach').click();
   await captureScreen(amara, 'media-sheet');
   await chooseFiles(amara, 'Gallery', photo);
@@ -63,6 +67,7 @@ test('media', async ({ createPhone, server }) => {
   await captureScreen(amara, 'media-sent');
   await amara.setOnline(true);
   await attachFiles(amara, 'Gallery', readVideoFixture('62-seconds.mp4'));
+  await amara.getText('This can’t be sent').waitFor();
   await captureScreen(amara, 'media-refused');
 });
 
@@ -79,6 +84,7 @@ test('camera', async ({ createPhone, server }) => {
   await expect(amara.getButton('Send')).toBeEnabled();
   await captureScreen(amara, 'media-video-preview');
   await sendPreview(amara);
+  await amara.getStatus(/\d:\d\d/, 'Delivered').waitFor();
   await captureScreen(amara, 'media-video-sent');
   await amara.getButton('Open video').click();
   await captureScreen(amara, 'media-video-viewer');
@@ -91,4 +97,50 @@ test('a denied camera', async ({ createPhone, server }) => {
   await openCamera(amara);
   await expect(amara.getButton('Open settings')).toBeVisible();
   await captureScreen(amara, 'media-camera-denied');
+});
+
+test('files that cannot be sent', async ({ createPhone, server }) => {
+  const { phone } = await openChatWithBen({ createPhone, server });
+  const emptyFile = { name: 'Notes.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(0) };
+  await attachFiles(phone, 'Document', emptyFile);
+  await phone.getText('This file is empty').waitFor();
+  await captureScreen(phone, 'media-sheet-error');
+  const files = [await createPhotoFile(phone, 'lake'), readVideoFixture('62-seconds.mp4')];
+  await chooseFiles(phone, 'Gallery', files);
+  await phone.getText('Remove what can’t be sent').waitFor();
+  await captureScreen(phone, 'media-partly-refused');
+});
+
+test('unfinished downloads', async ({ createPhone, server }) => {
+  const { phone, ben, userId } = await openChatWithBen({ createPhone, server });
+  const fileNames = ['Ferry times.pdf', 'Trail map.pdf', 'Campsite guide.pdf'];
+  for (const fileName of fileNames) {
+    await sendDocument(ben, userId, { fileName, bytes: new Uint8Array(1_100_000) });
+    await phone.getMessages(fileName).waitFor();
+  }
+  const startDownload = (fileName) => phone.getMessages(fileName).getByLabel('Download').click();
+  await phone.page.route('**/blobs/*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: randomBytes((await response.body()).length) });
+  });
+  await startDownload(fileNames[0]);
+  await phone.getButton('Retry download').waitFor();
+  await phone.page.route('**/blobs/*', () => {});
+  await startDownload(fileNames[1]);
+  await phone.goBack();
+  await phone.page.clock.setSystemTime(Date.now() + 5.5 * DAY_MS);
+  await phone.openChat('Ben Example');
+  await phone.getText('Expires in').waitFor();
+  await captureScreen(phone, 'media-downloads');
+});
+
+test('a deleted message', async ({ createPhone, server }) => {
+  const { phone } = await openChatWithBen({ createPhone, server });
+  const chatUrl = phone.page.url();
+  await phone.page.goto(`${chatUrl}/viewer?messageId=deleted`);
+  await phone.getText('No longer available').waitFor();
+  await captureScreen(phone, 'media-viewer-removed');
+  await phone.page.goto(`${chatUrl}/messages/deleted`);
+  await phone.getText('no longer on this phone').waitFor();
+  await captureScreen(phone, 'message-details-removed');
 });

@@ -42,17 +42,3 @@ test('second phone', async ({ createPhone, installPhone }) => {
   await oldPhone.getButton('Send code').click();
   await captureScreen(oldPhone, 'onboarding-other-number');
 });
-
-test('an unreadable keychain', async ({ createPhone }) => {
-  const phone = await createPhone('Riley Sample');
-  await phone.page.addInitScript(() => {
-    const { getItem } = Storage.prototype;
-    Storage.prototype.getItem = function readItem(key) {
-      if (key === 'identitySecretKey') throw new Error(`Cannot read ${key}.`);
-      return getItem.call(this, key);
-    };
-  });
-  await phone.page.reload();
-  await phone.getButton('Try again').waitFor();
-  await captureScreen(phone, 'startup-error');
-});

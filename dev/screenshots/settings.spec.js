@@ -77,8 +77,14 @@ test('blocking', async ({ createPhone, server }) => {
   const { phone } = await receiveFirstMessage({ createPhone, server });
   await phone.openChat('Amara Sample');
   await captureScreen(phone, 'privacy-stranger');
+  await phone.getButton('Block').click();
+  await captureScreen(phone, 'privacy-block');
+  await phone.getButton('Cancel').click();
   await blockSender(phone);
   await captureScreen(phone, 'privacy-blocked-chat');
+  await phone.getButton('Info about Amara Sample').click();
+  await captureScreen(phone, 'privacy-blocked-contact');
+  await phone.goBack();
   await phone.goBack();
   await openSettings(phone, 'Blocked');
   await captureScreen(phone, 'privacy-blocked-list');

@@ -16,13 +16,6 @@ test.beforeEach(async ({ createPhone, server }) => {
   await phone.sendText('How was the lake?');
 });
 
-function setOverrides(overrides) {
-  return phone.page.evaluate(
-    (values) => Object.assign(globalThis.previewOverrides, values),
-    overrides,
-  );
-}
-
 test('voice notes', async () => {
   await sendVoiceNote(ben, userId);
   await expect(phone.getButton('Play voice message')).toBeEnabled();
@@ -41,7 +34,7 @@ test('voice notes', async () => {
   await expect(phone.getStatus('KB', 'Delivered')).toBeVisible();
   await phone.getMessages('0:08').getByRole('button').first().click();
   await captureScreen(phone, 'voice-playing');
-  await setOverrides({ deniedPermissions: ['microphone'] });
+  await phone.setOverrides({ deniedPermissions: ['microphone'] });
   await phone.getButton('Record voice message').click();
   await captureScreen(phone, 'voice-denied');
 });
@@ -56,10 +49,14 @@ test('stickers and location', async () => {
     denied: { deniedPermissions: ['location'] },
     off: { deniedPermissions: [], isLocationServiceDisabled: true },
     searching: { isLocationServiceDisabled: false, positionDelayMs: 60_000 },
-    picker: { positionDelayMs: 0 },
+    approximate: {
+      positionDelayMs: 0,
+      position: { latitude: 38.9, longitude: -77, accuracyM: 2000 },
+    },
+    picker: { position: null },
   };
   for (const [state, overrides] of Object.entries(overridesByState)) {
-    await setOverrides(overrides);
+    await phone.setOverrides(overrides);
     await phone.getButton('Attach').click();
     await phone.getButton('Location').click();
     await captureScreen(phone, `location-${state}`);

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { allocatePhoneNumber } from '../../../dev/testing/phone-numbers';
+import { waitUntil } from '../../../dev/testing/wait-until';
 import { requestCode, verifyCode } from '../../src/api/auth';
 import { createHttpClient } from '../../src/api/http-client';
 import { createGroup, promoteMember } from '../../src/messaging/groups/actions';
@@ -34,6 +35,11 @@ export async function inviteToGroup(creator, phone, { title, otherIds = [], isAd
   const groupId = await createGroup(context, { title, memberIds: [userId, ...otherIds] });
   if (isAdmin) await promoteMember(context, groupId, userId);
   return groupId;
+}
+
+/** Resolves to the id of the HeadlessClient's first conversation, once it has one. */
+export function waitForGroupId(client) {
+  return waitUntil(async () => (await client.listConversations())[0]?.id);
 }
 
 export function getCandidate(phone, name) {
