@@ -3,6 +3,7 @@ import { expect, test } from './support/fixtures';
 import {
   attachFiles,
   createChatPair,
+  createImageFile,
   openCamera,
   readVideoFixture,
   saveFromViewer,
@@ -72,6 +73,16 @@ test('a video over 60 seconds is refused with the limit', async ({ createPhone, 
   await attachFiles(amara, 'Gallery', readVideoFixture('62-seconds.mp4'));
   await expect(amara.getText('The limit is 60 seconds.')).toBeVisible();
   await expect(amara.getButton('Send')).toBeDisabled();
+});
+
+test('Remove takes the refused video out of a selection', async ({ createPhone, server }) => {
+  const amara = await createPhone('Amara Sample');
+  await amara.startChat(await server.createClient('Ben Example'));
+  const photo = await createImageFile(amara, 320, 240);
+  await attachFiles(amara, 'Gallery', [photo, readVideoFixture('62-seconds.mp4')]);
+  await amara.getButton('Remove').click();
+  await sendPreview(amara);
+  await expect(amara.getButton('Open photo')).toBeVisible();
 });
 
 test('a call disables the camera and video playback', async ({ createPhone }) => {

@@ -30,6 +30,13 @@ function renderThumbnail({ error, picture }) {
   return error ? <Icon as={CircleAlert} color="error" /> : <Picture uri={picture.uri} />;
 }
 
+/** Before any tap, selects the first refused draft, so that Remove removes that one. */
+function getSelectedIndex(drafts, tappedIndex) {
+  if (tappedIndex !== null) return Math.min(tappedIndex, drafts.length - 1);
+  const refusedIndex = drafts.findIndex(({ error }) => error);
+  return Math.max(0, refusedIndex);
+}
+
 function DraftStrip({ drafts, selectedIndex, disabled, onSelect, onRemove }) {
   const { t } = useTranslation();
   return (
@@ -66,7 +73,7 @@ export function MediaPreview({ conversation, sources, initialCaption = '', onRet
   const defaultQuality = useSelector((state) => getDefaultQuality(state.settings));
   const [quality, setQuality] = useState(defaultQuality);
   const [caption, setCaption] = useState(initialCaption);
-  const [tappedIndex, setTappedIndex] = useState(0);
+  const [tappedIndex, setTappedIndex] = useState(null);
   const isFocused = useIsFocused();
   const isFinished = drafts?.length === 0;
 
@@ -84,7 +91,7 @@ export function MediaPreview({ conversation, sources, initialCaption = '', onRet
   }, [isFinished, isFocused]);
 
   if (isFinished) return null;
-  const selectedIndex = drafts ? Math.min(tappedIndex, drafts.length - 1) : 0;
+  const selectedIndex = drafts ? getSelectedIndex(drafts, tappedIndex) : 0;
   const draft = drafts?.[selectedIndex];
   const canSend = drafts?.every(({ error }) => !error) ?? false;
   const isSending = sending.isPending;
