@@ -1,6 +1,8 @@
 import { getCalendars } from 'expo-localization';
 
+import { getLocaleDirection } from './languages';
 import { StorageError } from '../db/database';
+import { isolateText } from '../utils/bidi-isolation';
 import { countCalendarDays } from '../utils/dates';
 
 const KB = 1000;
@@ -65,7 +67,9 @@ export function createFormatters(locale, t) {
   /** `amountMinor` is in hundredths of the ISO `currency`. */
   function formatMoney(amountMinor, currency) {
     const options = { style: 'currency', currency, minimumFractionDigits: MINOR_UNIT_DIGITS };
-    return (amountMinor / 10 ** MINOR_UNIT_DIGITS).toLocaleString(locale, options);
+    const text = (amountMinor / 10 ** MINOR_UNIT_DIGITS).toLocaleString(locale, options);
+    // Right-to-left text would draw a symbol such as US$ as $US.
+    return getLocaleDirection(locale) === 'rtl' ? text.replace(/[A-Z]+[$£¥]/, isolateText) : text;
   }
 
   /** Returns the text under `errors.<error.code>`, or a general one. */

@@ -117,6 +117,7 @@ describe('the language', () => {
 test.each([
   ['fr', 'formatBytes', [1_500_000], '1,5 Mo'],
   ['fr', 'formatMoney', [250, 'EUR'], '2,50\u00A0€'],
+  ['ar-EG', 'formatMoney', [250, 'USD'], '\u200F٢٫٥٠\u00A0\u2068US$\u2069'],
   ['es', 'formatMonth', [Date.UTC(2027, 0, 15)], 'enero'],
   ['ar-EG', 'formatDuration', [65], '١:٠٥'],
   ['ar-MA', 'formatDuration', [65], '1:05'],
