@@ -7,6 +7,7 @@ import { MapLink } from './map-link';
 import { PositionArtwork } from './position-artwork';
 import { formatCoordinates, useDistanceFormatter } from './position-format';
 import { useAsyncAction } from '../../hooks/use-async-action';
+import { useIsShortScreen } from '../../hooks/use-is-short-screen';
 import { useCurrentPosition } from '../../hooks/use-position';
 import { useAccountContext } from '../../hooks/use-runtime';
 import { sendMessage } from '../../messaging/outgoing-messages';
@@ -51,6 +52,7 @@ export function LocationPicker({ conversationId, onSent }) {
   const { t } = useTranslation();
   const context = useAccountContext();
   const { position, isSlow, error, retrySearch } = useCurrentPosition();
+  const artworkSize = useIsShortScreen() ? 112 : 168;
   const sending = useAsyncAction(async () => {
     impactAsync(ImpactFeedbackStyle.Light);
     await sendMessage(context, conversationId, { kind: 'location', details: position });
@@ -82,7 +84,7 @@ export function LocationPicker({ conversationId, onSent }) {
 
   return (
     <FormBody footer={footer} contentClassName="grow items-center justify-center gap-6 p-6">
-      <PositionArtwork size={168} className="rounded-full" />
+      <PositionArtwork size={artworkSize} className="rounded-full" />
       {position && <PositionSummary position={position} />}
       {!position && !error && (
         <Summary title={t('location.searching')} description={t('location.searchingHint')}>
