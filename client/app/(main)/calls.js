@@ -11,6 +11,7 @@ import { Header } from '../../src/components/ui/header';
 import { Screen } from '../../src/components/ui/screen';
 import { listCalls } from '../../src/db/calls';
 import { useCallSelector } from '../../src/hooks/use-call';
+import { useIsNarrowScreen } from '../../src/hooks/use-is-narrow-screen';
 import { useLiveQuery } from '../../src/hooks/use-live-query';
 import { useMarkMissedCallsSeen } from '../../src/hooks/use-missed-calls';
 
@@ -30,6 +31,7 @@ export default function CallsScreen() {
   const ongoingId = useCallSelector((calls) => (calls.isInProgress ? calls.current.id : null));
   const pastCalls = loggedCalls?.filter((call) => call.id !== ongoingId);
   const monthBytes = sumBytesThisMonth(pastCalls ?? []);
+  const isNarrowScreen = useIsNarrowScreen();
   useMarkMissedCallsSeen();
   return (
     <Screen>
@@ -40,7 +42,7 @@ export default function CallsScreen() {
               isLarge
               kind="total"
               byteCount={monthBytes}
-              formatLabel={(size) => t('calls.monthTotal', { size })}
+              formatLabel={(size) => (isNarrowScreen ? size : t('calls.monthTotal', { size }))}
             />
           </View>
         )}

@@ -13,10 +13,12 @@ import { SearchField } from '../../../src/components/ui/search-field';
 import { BudgetNotice } from '../../../src/components/usage/budget-notice';
 import { UsageHeaderChip } from '../../../src/components/usage/usage-links';
 import { useConversations } from '../../../src/hooks/use-chat-list';
+import { useIsNarrowScreen } from '../../../src/hooks/use-is-narrow-screen';
 
 export default function ChatsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const { data: conversations, error, retry } = useConversations();
   const [query, setQuery] = useState('');
   const isSearchShown = conversations?.length > 0 || query !== '';
@@ -24,7 +26,7 @@ export default function ChatsScreen() {
     <Screen>
       <Header
         title={t('chats.title')}
-        titleVariant="headline"
+        titleVariant={isNarrowScreen ? 'title' : 'headline'}
         leading={
           <IconButton icon={Menu} label={t('chats.openMenu')} onPress={navigation.openDrawer} />
         }

@@ -27,13 +27,13 @@ export function ConversationHeader({ conversation }) {
         onPress={() => router.navigate(infoPath)}
       >
         <ConversationAvatar conversation={conversation} size={40} />
-        <View className="flex-1 items-start">
+        <View className="flex-1 items-start py-1">
           <Text role="heading" weight="600" numberOfLines={1}>
             {name}
           </Text>
           <View className="max-w-full flex-row items-center gap-1">
             <Icon as={Lock} color="text-muted" size={11} />
-            <Text variant="caption" color="text-muted" numberOfLines={1} className="shrink">
+            <Text variant="caption" color="text-muted" numberOfLines={2} className="shrink">
               {conversation.ownRole
                 ? t('groups.memberCount', { count: conversation.memberCount })
                 : t('conversation.encrypted')}

@@ -100,6 +100,7 @@ export function MediaPreview({ conversation, sources, initialCaption = '', onRet
       <Header
         leading={<CloseButton />}
         title={t('media.preview.title', { name: getConversationName(conversation) })}
+        maxTitleLines={1}
       >
         {onRetake && (
           <Button

@@ -18,13 +18,19 @@ export function BackButton({ onPress = navigateBack }) {
 }
 
 /** A screen's top bar. `children` are its trailing actions. */
-export function Header({ title, titleVariant = 'title', leading = <BackButton />, children }) {
+export function Header({
+  title,
+  titleVariant = 'title',
+  maxTitleLines = 2,
+  leading = <BackButton />,
+  children,
+}) {
   return (
     <View className="min-h-14 flex-row items-center gap-1.5 px-1.5">
       {leading}
-      <View className="flex-1 items-start">
+      <View className="flex-1 items-start py-1">
         {title ? (
-          <Text role="heading" variant={titleVariant} numberOfLines={1}>
+          <Text role="heading" variant={titleVariant} numberOfLines={maxTitleLines}>
             {title}
           </Text>
         ) : null}
