@@ -10,10 +10,11 @@ export function EmptyState({ sticker, badgeIcon, title, description, children })
   const isShortScreen = useIsShortScreen();
   const circleSize = isShortScreen ? 'h-28 w-28' : 'h-[168px] w-[168px]';
   const badgeSize = isShortScreen ? 'h-11 w-11' : 'h-14 w-14';
+  const spacing = isShortScreen ? 'gap-3 py-2' : 'gap-6 py-6';
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-6 p-6"
+      contentContainerClassName={`grow items-center justify-center px-6 ${spacing}`}
     >
       <View
         className={`items-center justify-center rounded-full bg-primary-container ${circleSize}`}
