@@ -2,6 +2,7 @@ import './press-cancellation';
 import './preview.css';
 
 import { appState } from '../../client/src/adapters/app-state';
+import { validateApiUrl } from '../../client/src/api/api-url';
 import { createHttpClient } from '../../client/src/api/http-client';
 import { openRelaySocket } from '../../client/src/sockets/relay-socket';
 import { systemClock } from '../../client/src/utils/clock';
@@ -27,6 +28,8 @@ import { createFakePush } from '../fakes/push';
 /** The browser preview's stand-ins. Neither its database nor its keys are encrypted at rest. */
 export function createAdapters() {
   const apiUrl = overrides.apiUrl ?? getDevServerUrl(window.location.hostname);
+  // The preview's server has an http origin, so only an empty `apiUrl` is rejected.
+  if (!apiUrl) validateApiUrl(apiUrl);
   // These have no screen, so end-to-end tests reach them through a global.
   globalThis.previewSystem = {
     backgroundTask: new FakeBackgroundTask(),

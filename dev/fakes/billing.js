@@ -8,7 +8,7 @@ const PENDING_POLL_INTERVAL_MS = 500;
  *
  * @param storage Keeps unfinished purchases across restarts: `{ getItem, setItem }`
  * @param getOutcome Returns 'purchased', 'pending', 'cancelled' or 'failed'. A pending purchase is
- *   paid once this returns 'purchased'.
+ *   paid once this returns 'purchased'. With 'unreachable', listProducts rejects.
  */
 export function createFakeBilling(storage, getOutcome = () => 'purchased') {
   const listeners = new Set();
@@ -33,6 +33,7 @@ export function createFakeBilling(storage, getOutcome = () => 'purchased') {
     store: 'fake',
 
     async listProducts(productIds) {
+      if (getOutcome() === 'unreachable') throw new Error('The fake store is unreachable');
       return productIds.map((productId) => ({
         productId,
         priceLabel: `$${productId.replace(/\D/g, '')}.00`,

@@ -11,6 +11,7 @@ import {
 } from '../../client/e2e/support/calls';
 import { test } from '../../client/e2e/support/fixtures';
 import { openCamera } from '../../client/e2e/support/media';
+import { STATE_TIMEOUT_MS } from '../../client/src/calls/call-states';
 
 /** Makes the page's bandwidth estimate as low as that of a 2G link. */
 function lowerBandwidthEstimate({ page }) {
@@ -106,9 +107,13 @@ test('a call without video that loses its link', async ({ createPhone }) => {
   await getSwitch(ben, 'Video').click();
   await ben.getText('can’t use the camera').waitFor();
   await captureScreen(ben, 'call-camera-denied');
+  await amara.page.clock.install();
   await reportDisconnection(amara);
   await amara.getText('Reconnecting…').waitFor();
   await captureScreen(amara, 'call-reconnecting');
+  await amara.page.clock.fastForward(STATE_TIMEOUT_MS);
+  await amara.getText('didn’t come back in time').waitFor();
+  await captureScreen(amara, 'call-connection-lost');
 });
 
 test('a call without a route', async ({ createPhone }) => {

@@ -57,3 +57,16 @@ test('a call that runs out of credit', async ({ createPhone }) => {
   await phone.getRow('$2.00').waitFor();
   await captureScreen(phone, 'calls-log-dial-out');
 });
+
+test('denied contacts and an unreachable store', async ({ createPhone }) => {
+  const overrides = { deniedPermissions: ['contacts'], billingOutcome: 'unreachable' };
+  const phone = await createPhone('Riley Sample', { overrides });
+  await openDialOut(phone);
+  await phone.getButton('Choose a contact').click();
+  await phone.getButton('Open settings').waitFor();
+  await captureScreen(phone, 'dial-out-contacts-denied');
+  await phone.getButton('Back').last().click();
+  await phone.getButton('Top up').click();
+  await phone.getText('Can’t reach the store').waitFor();
+  await captureScreen(phone, 'top-up-store-unreachable');
+});

@@ -33,6 +33,12 @@ test('an unreadable keychain', async ({ createPhone }) => {
   await captureScreen(phone, 'error-startup');
 });
 
+test('a missing server address', async ({ installPhone }) => {
+  const phone = await installPhone('Riley Sample', { overrides: { apiUrl: '' } });
+  await phone.getText('without a secure server address').waitFor();
+  await captureScreen(phone, 'error-server-address');
+});
+
 test('a render error', async ({ createPhone }) => {
   const phone = await createPhone('Riley Sample');
   await phone.page.evaluate(() => {

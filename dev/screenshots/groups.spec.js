@@ -121,3 +121,23 @@ test('large group', async ({ createPhone, server }) => {
   for (const { displayName } of addressBook) await getCandidate(phone, displayName).click();
   await captureScreen(phone, 'groups-full');
 });
+
+test('a pending group change', async ({ createPhone, server }) => {
+  const [phone, ben] = await Promise.all([
+    createPhone('Riley Sample'),
+    server.createClient('Ben Example'),
+  ]);
+  await inviteToGroup(ben, phone, { title: 'Weekend Hikers', isAdmin: true });
+  await phone.openChat('Weekend Hikers');
+  await phone.getButton('Group info').click();
+  await phone.getButton('Rename').click();
+  // The server reports a revision that this phone has not received.
+  await phone.page.route('**/revisions/latest', async (route) => {
+    const revision = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...revision, version: revision.version + 1 } });
+  });
+  await phone.getField('Group name').fill('Sunday Hikers');
+  await phone.getButton('Save').click();
+  await phone.getText('Another admin has just changed').waitFor();
+  await captureScreen(phone, 'groups-change-pending');
+});

@@ -97,6 +97,9 @@ for (const { name, texts, direction, options, names, messages } of LANGUAGES) {
     await openDrawerEntry(texts.usage.title);
     await captureAs('data-usage');
     await goBack();
+    await openDrawerEntry(texts.calls.title);
+    await captureAs('calls');
+    await goBack();
     await openDrawerEntry(texts.dialOut.title);
     for (const key of LANDLINE) await phone.getButton(key).click();
     await captureAs('dial-out');

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { captureScreen } from './capture';
-import { createPhotoFile, denyCamera, setCameraArtwork } from './sample-media';
+import { createPhotoFile, rejectMediaRequests, setCameraArtwork } from './sample-media';
 import { expect, test } from '../../client/e2e/support/fixtures';
 import {
   ageBlobs,
@@ -93,10 +93,53 @@ test('camera', async ({ createPhone, server }) => {
 test('a denied camera', async ({ createPhone, server }) => {
   const amara = await createPhone('Amara Sample');
   await amara.startChat(await server.createClient('Ben Example'));
-  await denyCamera(amara);
+  await rejectMediaRequests(amara, 'video');
   await openCamera(amara);
   await expect(amara.getButton('Open settings')).toBeVisible();
   await captureScreen(amara, 'media-camera-denied');
+});
+
+test('video recording failures', async ({ createPhone, server }) => {
+  const permissions = ['camera', 'microphone'];
+  const { phone } = await openChatWithBen({ createPhone, server }, { permissions });
+  await setCameraArtwork(phone, 'lighthouse');
+  await openCamera(phone);
+  await expect(phone.getButton('Take photo')).toBeEnabled();
+  await rejectMediaRequests(phone, 'audio');
+  await phone.page.getByRole('radio', { name: 'Video · 60 s' }).click();
+  await phone.getButton('Open settings').waitFor();
+  await captureScreen(phone, 'media-microphone-denied');
+
+  await phone.getButton(/without sound/).click();
+  await phone.page.evaluate(() => {
+    MediaRecorder.prototype.start = () => {
+      throw new Error('MediaRecorder cannot start.');
+    };
+    // A reported error would fail the test.
+    globalThis.reportError = () => {};
+  });
+  await phone.getButton('Record video').click();
+  await phone.page.getByRole('alert').waitFor();
+  await captureScreen(phone, 'media-recording-error');
+});
+
+test('a video that is compressing or unplayable', async ({ createPhone, server }) => {
+  const { phone } = await openChatWithBen({ createPhone, server });
+  // The preview transcodes by playing the video, so the progress stays at 40%.
+  await phone.page.evaluate(() => {
+    HTMLVideoElement.prototype.play = async function seekVideo() {
+      this.currentTime = 0.4 * this.duration;
+    };
+  });
+  await attachFiles(phone, 'Gallery', readVideoFixture('located-720p.mp4'));
+  await expect(phone.getButton('Send')).toBeEnabled();
+  await phone.getButton('Send').click();
+  await phone.getText('Making the video smaller… 40%').waitFor();
+  await captureScreen(phone, 'media-compressing');
+
+  await phone.page.locator('video').dispatchEvent('error', { bubbles: false });
+  await phone.getText('can’t play this video').waitFor();
+  await captureScreen(phone, 'media-playback-error');
 });
 
 test('files that cannot be sent', async ({ createPhone, server }) => {

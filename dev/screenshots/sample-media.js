@@ -44,8 +44,13 @@ export async function setCameraArtwork({ page }, name) {
   }, FRAME_INTERVAL_MS);
 }
 
-export function denyCamera({ page }) {
-  return page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('Permission denied'));
-  });
+/** Makes getUserMedia reject each request for `kind`, 'audio' or 'video'. */
+export function rejectMediaRequests({ page }, kind) {
+  return page.evaluate((deniedKind) => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      if (constraints[deniedKind]) throw new Error('Permission denied');
+      return getUserMedia(constraints);
+    };
+  }, kind);
 }

@@ -1,5 +1,5 @@
 import { captureScreen } from './capture';
-import { createPhotoFile, denyCamera } from './sample-media';
+import { createPhotoFile, rejectMediaRequests } from './sample-media';
 import { expect, test } from '../../client/e2e/support/fixtures';
 import {
   acceptSender,
@@ -49,7 +49,7 @@ test('safety number', async ({ createPhone, server }) => {
   await captureScreen(phone, 'privacy-safety-numbers');
   await phone.getRow('Amara Sample').click();
   await captureScreen(phone, 'privacy-safety-number');
-  await denyCamera(phone);
+  await rejectMediaRequests(phone, 'video');
   await phone.getButton('Scan Amara’s code').click();
   await expect(phone.getButton('Open settings')).toBeVisible();
   await captureScreen(phone, 'privacy-scanner-denied');

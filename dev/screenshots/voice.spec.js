@@ -1,6 +1,8 @@
 import { captureScreen } from './capture';
+import { rejectMediaRequests } from './sample-media';
 import { expect, test } from '../../client/e2e/support/fixtures';
 import { holdRecordButton } from '../../client/e2e/support/recording';
+import { DAY_MS, MINUTE_MS } from '../../client/src/constants/time';
 import { sendMessage } from '../../client/src/messaging/outgoing-messages';
 import { sendVoiceNote } from '../testing/voice-notes';
 
@@ -39,6 +41,15 @@ test('voice notes', async () => {
   await captureScreen(phone, 'voice-denied');
 });
 
+test('a voice recording error', async () => {
+  await rejectMediaRequests(phone, 'audio');
+  await phone.getButton('Record voice message').hover();
+  await phone.page.mouse.down();
+  await phone.getText('Couldn’t record').waitFor();
+  await phone.page.mouse.up();
+  await captureScreen(phone, 'voice-recording-error');
+});
+
 test('stickers and location', async () => {
   await phone.getButton('Stickers').click();
   await phone.getButton('Party sticker').click();
@@ -68,4 +79,15 @@ test('stickers and location', async () => {
   await captureScreen(phone, 'location-bubbles');
   await phone.getMessages('km away').getByRole('button').click();
   await captureScreen(phone, 'location-map');
+});
+
+test('a slow GPS fix', async () => {
+  await phone.setOverrides({ positionDelayMs: DAY_MS });
+  await phone.page.clock.install();
+  await phone.getButton('Attach').click();
+  await phone.getButton('Location').click();
+  await phone.getButton('Send location').waitFor();
+  await phone.page.clock.fastForward(MINUTE_MS);
+  await phone.getText('Still looking').waitFor();
+  await captureScreen(phone, 'location-slow');
 });
