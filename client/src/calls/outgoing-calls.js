@@ -1,6 +1,7 @@
 import { enqueueMissedCall } from './missed-calls';
 import { PeerCall } from './peer-call';
 import { isPeerBlocked } from '../db/blocks';
+import { getContact } from '../db/contacts';
 
 /** Calls `peerId` with `media`, 'voice' or 'video', and returns the PeerCall. */
 export function placeCall(context, peerId, media) {
@@ -16,6 +17,7 @@ export function placeCall(context, peerId, media) {
   if (connection.status === 'offline') call.end('offline');
   call.runTask(async () => {
     if (await isPeerBlocked(database, peerId)) call.end('blocked');
+    if ((await getContact(database, peerId))?.isDeleted) call.end('accountDeleted');
   });
   call.dial();
   return call;

@@ -4,6 +4,7 @@ import { waitForStatus } from '../../../dev/testing/receipts';
 import { waitUntil } from '../../../dev/testing/wait-until';
 import { loadAuthorization, loadKeyPair } from '../../src/account/credentials';
 import { ApiError } from '../../src/api/http-client';
+import { placeCall } from '../../src/calls/outgoing-calls';
 import { listForwardTargets } from '../../src/db/forward-targets';
 import { getGroup } from '../../src/db/groups';
 import { createGroup } from '../../src/messaging/groups/actions';
@@ -107,4 +108,14 @@ test('the phone is erased even if the response is lost', async () => {
   await expect(alice.account.deleteAccount()).rejects.toThrow(ApiError);
   await erasure;
   expect(await listNonEmptyTables(alice)).toEqual([]);
+});
+
+test('a call to an account that is known to be deleted ends with that reason', async () => {
+  const { userId } = alice;
+  await bob.sendText(userId, 'Hello to you');
+  await waitUntil(async () => (await bob.listStatuses(userId)).includes('delivered'));
+  await alice.account.deleteAccount();
+  await bob.context.directory.refreshProfiles([userId]);
+  const call = placeCall(bob.context, userId, 'voice');
+  expect(await waitUntil(() => call.snapshot.endReason)).toBe('accountDeleted');
 });

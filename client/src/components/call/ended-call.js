@@ -16,6 +16,9 @@ import { DataChip } from '../ui/data-chip';
 import { PermissionDenied } from '../ui/permission-denied';
 import { Text } from '../ui/text';
 
+// Another call would end for the same reason.
+const PERMANENT_END_REASONS = ['accountDeleted', 'blocked'];
+
 /** Returns whether an ended call stays on screen until the user closes it. */
 export function needsExplanation({ endReason, direction }) {
   const isOwnChoice = direction === 'in' && ['declined', 'unanswered'].includes(endReason);
@@ -68,13 +71,15 @@ export function EndedCall({ snapshot, detail, onCallAgain }) {
       {needsExplanation(snapshot) && (
         <View className="flex-row pb-12">
           <CallControl isLarge icon={X} label={t('common.close')} onPress={dismissCall} />
-          <CallControl
-            isLarge
-            tone="accept"
-            icon={AcceptGlyph}
-            label={t('call.callAgain')}
-            onPress={onCallAgain}
-          />
+          {!PERMANENT_END_REASONS.includes(snapshot.endReason) && (
+            <CallControl
+              isLarge
+              tone="accept"
+              icon={AcceptGlyph}
+              label={t('call.callAgain')}
+              onPress={onCallAgain}
+            />
+          )}
         </View>
       )}
     </CallBackdrop>
