@@ -189,7 +189,12 @@ test("the address limit counts the client's address, whatever its X-Forwarded-Fo
 
 test('nginx adds no header but Connection', async () => {
   const { headers } = await createHttp().get('/health');
-  expect(Object.keys(headers).sort()).toEqual(['connection', 'content-length', 'content-type']);
+  expect(Object.keys(headers).sort()).toEqual([
+    'cache-control',
+    'connection',
+    'content-length',
+    'content-type',
+  ]);
 });
 
 test('nginx sends no TLS session ticket', async () => {
