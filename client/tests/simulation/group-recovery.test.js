@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
 import { ItemKind } from '../../src/messaging/constants';
 import {
   addMembers,
+  createGroup,
   leaveAllGroups,
   leaveGroup,
   promoteMember,
@@ -46,6 +47,19 @@ test('a revision whose response was lost still reaches the members', async () =>
   await alice.restart();
   await simulation.advanceTime();
   expect(await fixture.getState(ben)).toMatchObject({ title: 'Climbers', version: 2 });
+});
+
+test('creating a group succeeds when its request reaches the server twice', async () => {
+  const { simulation, alice, ben } = fixture;
+  const { http } = alice.context;
+  http.interceptors.response.use((response) =>
+    response.config.method === 'put' ? http.request(response.config) : response,
+  );
+  fixture.groupId = await simulation.advanceUntilSettled(
+    createGroup(alice.context, { title: 'Climbers', memberIds: [ben.userId] }),
+  );
+  await simulation.advanceTime();
+  await fixture.expectRoster([alice, ben], 'Alice* Ben');
 });
 
 describe('when only Ben has the removal of Diego', () => {

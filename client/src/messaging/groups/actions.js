@@ -14,7 +14,7 @@ import {
 import { verifyHeldStates } from './held-states';
 import { appendNotice } from './notices';
 import { commitPendingChanges } from './pending-changes';
-import { commitChange, commitState } from './revisions';
+import { commitChange, commitFirstState } from './revisions';
 import { getGroup, listGroupsOfMember, saveGroupDeparture } from '../../db/groups';
 import {
   deletePendingChangesOfGroup,
@@ -48,7 +48,7 @@ export async function createGroup(context, { groupId = generateGroupId(), title,
   const state = createFirstState({ groupId, title: parseTitle(title), authorId, memberIds });
   if (state.members.length < 2) throw new RangeError('memberIds must name another user');
   await runGroupAction(context, groupId, async () => {
-    if (!(await getGroup(database, groupId))) await commitState(context, state, null);
+    if (!(await getGroup(database, groupId))) await commitFirstState(context, state);
   });
   return groupId;
 }

@@ -13,7 +13,7 @@ import { getGroup } from '../../db/groups';
 import { ItemKind } from '../constants';
 
 /** Commits, installs and distributes `state`. `delta`, if any, leads to it from the previous version. */
-export async function commitState(context, state, delta) {
+async function commitState(context, state, delta) {
   const { database, http, identity } = context;
   const proposal = {
     peerId: identity.userId,
@@ -29,6 +29,17 @@ export async function commitState(context, state, delta) {
     await distributeRevision(context, tx, state, delta);
     await installState(context, tx, state);
   });
+}
+
+export async function commitFirstState(context, state) {
+  try {
+    await commitState(context, state, null);
+  } catch (error) {
+    if (error.code !== 'revision_conflict') throw error;
+    // Only this phone knows the group id, so a late or repeated request of its own came first.
+    await verifyHeldStates(context, state.groupId);
+    if (!(await getGroup(context.database, state.groupId))) throw error;
+  }
 }
 
 /** Returns `group` without the admins whom the server's `latest` revision no longer lists. */
