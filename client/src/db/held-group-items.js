@@ -8,10 +8,10 @@ export function insertHeldItem(db, { groupId, version, item, heldAt }) {
   );
 }
 
-/** Returns `{ id, version, item }` in the order of arrival. */
+/** Returns `{ id, version, item, heldAt }` in the order of arrival. */
 export async function listHeldItems(db, groupId) {
   const rows = await db.getAll(
-    'SELECT id, version, item FROM heldGroupItems WHERE groupId = ? ORDER BY id',
+    'SELECT id, version, item, heldAt FROM heldGroupItems WHERE groupId = ? ORDER BY id',
     [groupId],
   );
   return rows.map((row) => ({ ...row, item: decode(row.item) }));

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { setUpGroup } from './group-phones';
 import { ApiError } from '../../src/api/http-client';
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
@@ -11,6 +13,7 @@ import {
   removeMember,
   renameGroup,
 } from '../../src/messaging/groups/actions';
+import { generateGroupId } from '../../src/messaging/groups/group-state';
 
 const fixture = setUpGroup();
 
@@ -58,6 +61,29 @@ test('creating a group succeeds when its request reaches the server twice', asyn
   fixture.groupId = await simulation.advanceUntilSettled(
     createGroup(alice.context, { title: 'Climbers', memberIds: [ben.userId] }),
   );
+  await simulation.advanceTime();
+  await fixture.expectRoster([alice, ben], 'Alice* Ben');
+});
+
+test('creating a group succeeds when a failed request overtakes its retry', async () => {
+  const { simulation, alice, ben } = fixture;
+  const { http } = alice.context;
+  let failedRequest = null;
+  const interceptorId = http.interceptors.request.use(async (request) => {
+    if (request.method !== 'put') return request;
+    if (!failedRequest) {
+      failedRequest = request;
+      throw new AxiosError('Network Error');
+    }
+    http.interceptors.request.eject(interceptorId);
+    await http.request(failedRequest);
+    return request;
+  });
+  fixture.groupId = generateGroupId();
+  const group = { groupId: fixture.groupId, title: 'Climbers', memberIds: [ben.userId] };
+  const submitGroup = () => simulation.advanceUntilSettled(createGroup(alice.context, group));
+  await expect(submitGroup()).rejects.toMatchObject({ code: 'network' });
+  await submitGroup();
   await simulation.advanceTime();
   await fixture.expectRoster([alice, ben], 'Alice* Ben');
 });

@@ -13,10 +13,14 @@ import {
   decodeState,
 } from './state-codec';
 import { fetchRevisionHash } from '../../api/groups';
+import { MINUTE_MS } from '../../constants/time';
 import { getGroup } from '../../db/groups';
 import { deleteHeldItem, listHeldItems } from '../../db/held-group-items';
 import { ItemKind } from '../constants';
 import { MalformedItemError } from '../item-codec';
+
+// TCP can deliver a request for this long after the app has seen it fail.
+const MAX_REQUEST_DELAY_MS = 15 * MINUTE_MS;
 
 /** Returns the state that `item` describes, or null for a delta whose previous version is missing. */
 function buildState(group, { kind, scope, fields, peerId }) {
@@ -35,14 +39,14 @@ function isAcceptable({ group, state, senderId, ownId }) {
   return !findMember(group, ownId) && Boolean(findMember(state, ownId));
 }
 
-/** Returns `{ id, state, senderId }` for the oldest held state that passes the sender check. */
-async function findAcceptableState({ database, identity }, groupId, group) {
+/** Returns `{ id, heldAt, state, senderId }` for the oldest held state that passes the sender check. */
+async function findAcceptableState({ database, identity }, groupId, group, skippedIds) {
   const heldStates = (await listHeldItems(database, groupId))
-    .filter(({ item }) => STATE_KINDS.includes(item.kind))
+    .filter(({ id, item }) => STATE_KINDS.includes(item.kind) && !skippedIds.has(id))
     .sort((first, second) => first.version - second.version);
-  for (const { id, item } of heldStates) {
+  for (const { id, heldAt, item } of heldStates) {
     try {
-      const candidate = { id, state: buildState(group, item), senderId: item.peerId };
+      const candidate = { id, heldAt, state: buildState(group, item), senderId: item.peerId };
       if (candidate.state && isAcceptable({ ...candidate, group, ownId: identity.userId })) {
         return candidate;
       }
@@ -65,15 +69,24 @@ async function acceptState(context, group, { state, senderId }) {
   });
 }
 
+/** Returns whether the state is this phone's own, and its request may still reach the server. */
+function mayStillBeCommitted({ clock, identity }, { senderId, heldAt }) {
+  return senderId === identity.userId && Math.abs(clock.now() - heldAt) < MAX_REQUEST_DELAY_MS;
+}
+
 /** Installs each held state that is acceptable and matches the server's revision. */
 export async function verifyHeldStates(context, groupId) {
   const { database, http } = context;
+  const skippedIds = new Set();
   for (;;) {
     const group = await getGroup(database, groupId);
-    const candidate = await findAcceptableState(context, groupId, group);
+    const candidate = await findAcceptableState(context, groupId, group, skippedIds);
     if (!candidate) return;
-    if ((await fetchRevisionHash(http, candidate.state)) === computeStateHash(candidate.state)) {
+    const serverHash = await fetchRevisionHash(http, candidate.state);
+    if (serverHash === computeStateHash(candidate.state)) {
       await acceptState(context, group, candidate);
+    } else if (!serverHash && mayStillBeCommitted(context, candidate)) {
+      skippedIds.add(candidate.id);
     } else {
       await deleteHeldItem(database, candidate.id);
     }
